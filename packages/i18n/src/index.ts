@@ -1,0 +1,7 @@
+export * from './alertSentence'
+export * from './errorMessages'
+export * from './fieldErrors'
+export * from './format'
+export * from './notificationText'
+export * from './translator'
+export * from './vocabulary'
