@@ -33,5 +33,5 @@ export const getCar: Controller<'getCar'> = async ({ database }, { id }) => {
 
 export const listMakes: Controller<'listMakes'> = async ({ database, loadReferenceData }) => {
   const { catalog } = await loadReferenceData(database)
-  return { items: catalog.makes, nextCursor: null }
+  return { items: catalog.index.makes, nextCursor: null }
 }

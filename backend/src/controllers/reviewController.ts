@@ -21,8 +21,9 @@ export const listReviews: Controller<'listReviews'> = async ({ database }, query
   }
 }
 
-export const getMyReview: Controller<'getMyReview'> = async ({ database, session }) =>
-  requireFound(await findReview(database, 'userId', session.userId))
+export const getMyReview: Controller<'getMyReview'> = async ({ database, session }) => ({
+  review: (await findReview(database, 'userId', session.userId)) ?? null,
+})
 
 export const saveMyReview: Controller<'saveMyReview'> = (context, { rating, text }) =>
   runInTransaction(context, async (scope) => {
@@ -34,7 +35,7 @@ export const saveMyReview: Controller<'saveMyReview'> = (context, { rating, text
       hidden: user.reviewHidden,
       createdAt: scope.clock.now(),
     })
-    return getMyReview(scope, {})
+    return requireFound(await findReview(scope.database, 'userId', user.id))
   })
 
 export const deleteMyReview: Controller<'deleteMyReview'> = async ({ database, session }) => {

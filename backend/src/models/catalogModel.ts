@@ -13,7 +13,6 @@ import { acquireAdvisoryLock, type Database } from '@/models/database'
 import type { CarTable } from '@/models/tables'
 
 export interface Catalog {
-  makes: CatalogMake[]
   index: CatalogIndex
   modelIds: Map<CatalogName, number>
 }
@@ -46,8 +45,7 @@ export const loadCatalog = async (database: Database): Promise<Catalog> => {
     makesByKey.get(row.makeKey)?.models.push(model)
     modelIds.set(model, row.id)
   }
-  const makes = [...makesByKey.values()]
-  return { makes, modelIds, index: buildCatalogIndex(makes) }
+  return { modelIds, index: buildCatalogIndex([...makesByKey.values()]) }
 }
 
 export const searchModelIds = (catalog: Catalog, text: string): number[] =>

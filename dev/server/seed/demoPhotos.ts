@@ -9,37 +9,24 @@ import { DEMO_CARS, type DemoCar, PAINT_COLORS } from '../../demoCars'
 
 type Appearance = Pick<DemoCar, 'bodyStyle' | 'color'>
 
-const WIDTH = 1200
-const HEIGHT = 750
 const BACKDROP_COLOR = '#e9ecef'
 
+// Regions of the 1200 by 750 artwork.
+const WHOLE_CAR = { left: 0, top: 0, width: 1200, height: 750 }
+const CLOSE_UP = { top: 150, width: 760, height: 475 }
+
 const VIEWS = [
-  { zoom: 1, position: 'centre', isMirrored: false },
-  { zoom: 1.7, position: 'right', isMirrored: false },
-  { zoom: 1, position: 'centre', isMirrored: true },
-  { zoom: 1.7, position: 'left', isMirrored: false },
+  { region: WHOLE_CAR, isMirrored: false },
+  { region: { ...CLOSE_UP, left: 440 }, isMirrored: false },
+  { region: WHOLE_CAR, isMirrored: true },
+  { region: { ...CLOSE_UP, left: 0 }, isMirrored: false },
 ]
 
-export const renderViews = async ({ bodyStyle, color }: Appearance): Promise<Buffer[]> => {
+const renderViews = async ({ bodyStyle, color }: Appearance): Promise<Buffer[]> => {
   const artwork = await readFile(new URL(`../../artwork/${bodyStyle}.svg`, import.meta.url), 'utf8')
   const paintedArtwork = Buffer.from(artwork.replace(/ color="[^"]*"/, ` color="${PAINT_COLORS[color]}"`))
-  return Promise.all(
-    VIEWS.map(({ zoom, position, isMirrored }) => {
-      const [width, height] = [Math.round(WIDTH * zoom), Math.round(HEIGHT * zoom)]
-      return sharp(paintedArtwork)
-        .resize(width, height, { fit: 'contain', background: BACKDROP_COLOR })
-        .extract({
-          left: position === 'right' ? width - WIDTH : 0,
-          top: Math.round((height - HEIGHT) * 0.6),
-          width: WIDTH,
-          height: HEIGHT,
-        })
-        .flop(isMirrored)
-        .flatten({ background: BACKDROP_COLOR })
-        .jpeg({ quality: 95 })
-        .toBuffer()
-    }),
-  )
+  const raster = await sharp(paintedArtwork).flatten({ background: BACKDROP_COLOR }).png({ compressionLevel: 1 }).toBuffer()
+  return Promise.all(VIEWS.map(({ region, isMirrored }) => sharp(raster).extract(region).flop(isMirrored).jpeg({ quality: 95 }).toBuffer()))
 }
 
 export const getAppearanceKey = ({ bodyStyle, color }: Appearance): string => `${bodyStyle} ${color}`

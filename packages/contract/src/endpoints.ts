@@ -146,7 +146,7 @@ export const endpoints = {
     pageQuerySchema,
     reviewPage.extend({ average: z.number().nullable(), count: z.number() }),
   ),
-  getMyReview: defineCustomerCall('GET', '/reviews/mine', empty, reviewSchema),
+  getMyReview: defineCustomerCall('GET', '/reviews/mine', empty, z.object({ review: reviewSchema.nullable() })),
   saveMyReview: defineCustomerCall('PUT', '/reviews/mine', reviewInputSchema, reviewSchema),
   deleteMyReview: defineCustomerCall('DELETE', '/reviews/mine', empty, empty, { status: 204 }),
 

@@ -55,7 +55,7 @@ const createFormatter = (language: Language): Formatter => {
     formatPercent: (percent) => isolate(`${formatPercentNumber(percent)}%`),
     formatMonths: (count) => t('months', { count }),
     formatMileage: (kilometers) => t('kilometers', { distance: formatInteger(kilometers) }),
-    formatPhone: (phone) => isolate(`+968 ${phone.slice(0, 4)} ${phone.slice(4)}`),
+    formatPhone: (phone) => isolate(`+968\u00a0${phone.slice(0, 4)}\u00a0${phone.slice(4)}`),
     formatDate,
     formatDateTime: (timestamp) =>
       `${formatDate(getMuscatDate(new Date(timestamp)))} · ${getMuscatTime(new Date(timestamp))}`,

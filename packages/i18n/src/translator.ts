@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js'
-import { ar, en } from 'make-plural/plurals'
+import { ar, en } from 'make-plural'
 
 export const LANGUAGES = ['ar', 'en'] as const
 export type Language = (typeof LANGUAGES)[number]

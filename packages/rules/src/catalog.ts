@@ -24,6 +24,7 @@ interface IndexedEntry extends CatalogEntry {
 }
 
 export interface CatalogIndex {
+  makes: CatalogMake[]
   makesByKey: Map<string, CatalogMake>
   entries: IndexedEntry[]
 }
@@ -51,7 +52,8 @@ const indexEntry = (make: CatalogMake, model: CatalogName): IndexedEntry => {
   return { make, model, modelKeys, fullKeys, searchKeys: [...new Set([...combinedKeys, ...suffixKeys])] }
 }
 
-export const buildCatalogIndex = (makes: readonly CatalogMake[]): CatalogIndex => ({
+export const buildCatalogIndex = (makes: CatalogMake[]): CatalogIndex => ({
+  makes,
   // Reversed, so that a later make cannot take over a spelling of an earlier one.
   makesByKey: new Map(
     makes.flatMap((make) => listSpellings(make).map((name) => [foldName(name), make] as const)).reverse(),

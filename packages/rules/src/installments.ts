@@ -17,7 +17,6 @@ export interface InstallmentBalance {
 
 export interface ContractBalance {
   remaining: Baisa
-  overdue: Baisa
   /** Everything late or due, or else the rest of the next installment. */
   nextPayment: Baisa
   nextDueDate: IsoDate | null
@@ -52,7 +51,7 @@ export const allocatePayments = <Installment extends InstallmentBalance>(
 export const sumPaid = (installments: readonly InstallmentBalance[]): Baisa =>
   sumAmounts(installments.map(({ paid }) => paid))
 
-const sumUnpaid = (installments: readonly InstallmentBalance[]): Baisa =>
+export const sumUnpaid = (installments: readonly InstallmentBalance[]): Baisa =>
   sumAmounts(installments.map(({ amount, paid }) => amount - paid))
 
 /** `installments` must be in `seq` order. */
@@ -62,7 +61,6 @@ export const calculateBalance = (installments: readonly InstallmentBalance[], to
   const payableNow = unpaid.filter(({ dueDate }) => dueDate <= dueWindowEnd)
   return {
     remaining: sumUnpaid(unpaid),
-    overdue: sumUnpaid(unpaid.filter(({ dueDate }) => dueDate < today)),
     nextPayment: sumUnpaid(payableNow.length > 0 ? payableNow : unpaid.slice(0, 1)),
     nextDueDate: unpaid[0]?.dueDate ?? null,
   }

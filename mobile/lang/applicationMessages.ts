@@ -1,0 +1,66 @@
+import { defineMessages } from '@qist/i18n'
+
+export const applicationMessages = defineMessages({
+  applyTitle: { en: 'Apply', ar: 'طلب التمويل' },
+  applyCashTitle: { en: 'Apply', ar: 'طلب الشراء' },
+  yourDetails: { en: 'Your details', ar: 'بياناتك' },
+  fullName: { en: 'Full name', ar: 'الاسم الكامل' },
+  phone: { en: 'Phone number', ar: 'رقم الهاتف النقال' },
+  nationalId: { en: 'National ID', ar: 'الرقم المدني' },
+  nationalIdHint: { en: '8 or 9 digits. Sent and stored encrypted.', ar: '8 أو 9 أرقام. يُرسل ويُحفظ مشفّرًا.' },
+  consent: {
+    en: 'I agree that Qist may use these details to review my application and contact me about it.',
+    ar: 'أوافق على استخدام «قِسط» لبياناتي لغرض دراسة طلبي والتواصل معي بشأنه.',
+  },
+  nothingToPay: {
+    en: 'Nothing to pay now. Our team will contact you.',
+    ar: 'لا يلزمك دفع أي مبلغ الآن. سيتواصل معك فريقنا.',
+  },
+  submit: { en: 'Submit application', ar: 'إرسال الطلب' },
+  chooseTerms: { en: 'Choose your terms first', ar: 'اختر شروطك أولًا' },
+  openCalculator: { en: 'Open the calculator', ar: 'افتح الحاسبة' },
+  quoteChanged: { en: 'The figures have changed', ar: 'تغيّرت الأرقام' },
+  quoteChangedBody: {
+    en: 'Nothing was submitted. Check the new figures before you decide.',
+    ar: 'لم يُرسل طلبك. راجع الأرقام الجديدة قبل أن تقرّر.',
+  },
+  figure: { en: 'Figure', ar: 'البند' },
+  before: { en: 'Before', ar: 'سابقًا' },
+  now: { en: 'Now', ar: 'الآن' },
+  submitNewFigures: { en: 'Submit with the new figures', ar: 'أرسل الطلب بالأرقام الجديدة' },
+  termsInvalid: {
+    en: 'These terms are no longer valid. Your details are kept.',
+    ar: 'هذه الشروط لم تعد صالحة، وبياناتك محفوظة.',
+  },
+  viewApplication: { en: 'View application', ar: 'عرض الطلب' },
+
+  confirmationTitle: { en: 'Application sent', ar: 'تم إرسال طلبك' },
+  teamWillContact: { en: 'Our team will contact you', ar: 'سيتواصل معك فريقنا' },
+  openPurchases: { en: 'Go to My Purchases', ar: 'الانتقال إلى مشترياتي' },
+  number: { en: 'Application number', ar: 'رقم الطلب' },
+  application: { en: 'Application', ar: 'الطلب' },
+  applications: { en: 'Applications', ar: 'الطلبات' },
+  noApplications: { en: 'No applications yet', ar: 'لا توجد طلبات بعد' },
+  noApplicationsBody: {
+    en: 'Pick a car and apply. You can follow each step here.',
+    ar: 'اختر سيارة وقدّم طلبك، ثم تابع كل خطوة من هنا.',
+  },
+  signInPrompt: { en: 'Follow your applications, contracts and payments.', ar: 'تابع طلباتك وعقودك ودفعاتك.' },
+  appliedOn: { en: 'Applied', ar: 'تاريخ التقديم' },
+  progress: { en: 'Progress', ar: 'مراحل الطلب' },
+  reason: { en: 'Reason', ar: 'السبب' },
+  cancel: { en: 'Cancel application', ar: 'إلغاء الطلب' },
+  cancelBody: {
+    en: 'You can apply again while the car is available, at the figures of that day.',
+    ar: 'يمكنك التقديم مجددًا ما دامت السيارة متاحة، وفق الأرقام السارية حينها.',
+  },
+  viewContract: { en: 'View contract', ar: 'عرض العقد' },
+
+  submitted: { en: 'Submitted', ar: 'مُقدَّم' },
+  contacted: { en: 'Contacted', ar: 'تم التواصل' },
+  under_review: { en: 'Under review', ar: 'قيد المراجعة' },
+  approved: { en: 'Approved', ar: 'معتمد' },
+  rejected: { en: 'Rejected', ar: 'مرفوض' },
+  cancelled: { en: 'Cancelled', ar: 'ملغى' },
+  converted: { en: 'Contract signed', ar: 'تم التعاقد' },
+})

@@ -1,0 +1,30 @@
+import { defineMessages } from '@qist/i18n'
+
+export const carEditorMessages = defineMessages({
+  addCar: { en: 'Add a car', ar: 'إضافة سيارة' },
+  editCar: { en: 'Edit car', ar: 'تعديل السيارة' },
+  noCars: { en: 'No cars here', ar: 'لا توجد سيارات هنا' },
+  noCarsBody: { en: 'Change the search or the status, or add a car.', ar: 'غيّر البحث أو الحالة، أو أضف سيارة.' },
+  photos: { en: 'Photos', ar: 'الصور' },
+  photosHint: { en: 'Up to 12. The first one is the cover.', ar: 'حتى 12 صورة، والأولى هي الغلاف.' },
+  tooManyPhotos: {
+    en: 'A car can have 12 photos, so the rest were left out.',
+    ar: 'الحد الأقصى 12 صورة للسيارة، لذا لم تُضف بقية الصور.',
+  },
+  addPhotos: { en: 'Add photos', ar: 'إضافة صور' },
+  uploading: { en: 'Uploading photo %{position} of %{photoCount}', ar: 'جارٍ رفع الصورة %{position} من %{photoCount}' },
+  moveUp: { en: 'Move photo %{position} up', ar: 'تقديم الصورة %{position}' },
+  moveDown: { en: 'Move photo %{position} down', ar: 'تأخير الصورة %{position}' },
+  removePhoto: { en: 'Remove photo %{position}', ar: 'إزالة الصورة %{position}' },
+  specs: { en: 'Details', ar: 'المواصفات' },
+  makeAr: { en: 'New make’s Arabic name', ar: 'اسم الماركة الجديدة بالعربية' },
+  modelAr: { en: 'New model’s Arabic name', ar: 'اسم الطراز الجديد بالعربية' },
+  mileageKm: { en: 'Mileage (km)', ar: 'المسافة المقطوعة (كم)' },
+  costs: { en: 'Price and fees', ar: 'السعر والرسوم' },
+  costsHint: { en: 'Enter each with VAT included.', ar: 'أدخل كل مبلغ شاملًا ضريبة القيمة المضافة.' },
+  save: { en: 'Save changes', ar: 'حفظ التغييرات' },
+  saveDraft: { en: 'Save draft', ar: 'حفظ كمسودة' },
+  publish: { en: 'Publish', ar: 'نشر' },
+  unpublish: { en: 'Unpublish', ar: 'إلغاء النشر' },
+  markSold: { en: 'Mark sold', ar: 'تحديد كمباعة' },
+})

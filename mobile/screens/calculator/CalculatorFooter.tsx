@@ -1,0 +1,52 @@
+import { formatters, type Language } from '@qist/i18n'
+import type { Quote } from '@qist/rules'
+import { useEffect } from 'react'
+import { View } from 'react-native'
+
+import { announceOnIos } from '@/components/announce'
+import { Text } from '@/components/Text'
+import { useDebouncedValue } from '@/hooks/useDebouncedValue'
+import { calculatorMessages } from '@/lang/calculatorMessages'
+import { useLanguage, useTranslator } from '@/lang/language'
+import type { Calculator } from '@/screens/calculator/useCalculator'
+import { ConnectNotice, OnlineButton } from '@/screens/shared/SubmitButton'
+
+const describeResult = (quote: Quote | undefined, language: Language): { amount: string; terms: string } => {
+  const t = calculatorMessages[language]
+  const { formatMoney, formatMonths } = formatters[language]
+  if (!quote) {
+    return { amount: '', terms: t('needsValidAmount') }
+  }
+  return quote.method === 'cash'
+    ? { amount: formatMoney(quote.total), terms: t('footerCash') }
+    : { amount: formatMoney(quote.monthly), terms: t('footerMonthly', { period: formatMonths(quote.months) }) }
+}
+
+/** Keeps the result in view above the keyboard, and announces it to screen readers. */
+export const CalculatorFooter = ({ calculator }: { calculator: Calculator }) => {
+  const t = useTranslator(calculatorMessages)
+  const { quote } = calculator.evaluation
+  const { amount, terms } = describeResult(quote, useLanguage())
+  const announcement = useDebouncedValue(`${amount} ${terms}`)
+  useEffect(() => announceOnIos(announcement), [announcement])
+
+  return (
+    <>
+      <ConnectNotice />
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+        <View accessible aria-live="polite" testID="live-result">
+          {quote && <Text variant="heading">{amount}</Text>}
+          <Text variant="caption" tone="muted">
+            {terms}
+          </Text>
+        </View>
+        <OnlineButton
+          className="shrink grow basis-[8rem]"
+          label={t('applyWithTerms')}
+          isDisabled={!quote}
+          onPress={calculator.applyWithTerms}
+        />
+      </View>
+    </>
+  )
+}

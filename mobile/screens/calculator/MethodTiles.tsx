@@ -1,0 +1,66 @@
+import { formatAmount, PURCHASE_METHODS, type PurchaseMethod } from '@qist/rules'
+import { Pressable, View } from 'react-native'
+
+import { Text } from '@/components/Text'
+import { calculatorMessages } from '@/lang/calculatorMessages'
+import { useFormatter, useTranslator } from '@/lang/language'
+import { quoteMessages } from '@/lang/quoteMessages'
+import { evaluateValues } from '@/screens/calculator/calculatorForm'
+import type { Calculator } from '@/screens/calculator/useCalculator'
+
+const MethodTile = ({ calculator, method }: { calculator: Calculator; method: PurchaseMethod }) => {
+  const t = useTranslator(calculatorMessages)
+  const tQuote = useTranslator(quoteMessages)
+  const { formatMoney, formatPercent } = useFormatter()
+  const { values, costs, pricing } = calculator
+  const { quote, error } = evaluateValues({ ...values, method }, costs, pricing)
+  const isSelected = values.method === method
+  const mainTone = isSelected ? 'accent' : 'ink'
+  const captionTone = isSelected ? 'accent' : 'muted'
+  const border = isSelected ? 'border-2 border-accent bg-accent-soft p-1.75' : 'border border-line bg-surface p-2'
+
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => calculator.setMethod(method)}
+      className={`shrink grow basis-[5.6rem] rounded-field active:opacity-70 ${border}`}
+    >
+      <Text variant="label" tone={mainTone} align="center" className="-mx-1.5">
+        {tQuote(method)}
+      </Text>
+      <View className="-mx-1.5 min-h-11 grow justify-center">
+        {quote ? (
+          <>
+            <Text variant="heading" tone={mainTone} align="center" adjustsFontSizeToFit numberOfLines={1}>
+              {formatAmount(quote.method === 'cash' ? quote.total : quote.monthly)}
+            </Text>
+            <Text variant="caption" tone={captionTone} align="center">
+              {t(method === 'cash' ? 'once' : 'perMonth')}
+            </Text>
+          </>
+        ) : (
+          <Text variant="caption" weight="medium" tone={mainTone} align="center">
+            {error.code === 'down_payment_too_low'
+              ? t('needsAtLeast', { amount: formatMoney(error.limit) })
+              : t('needsValidAmount')}
+          </Text>
+        )}
+      </View>
+      <View className={`my-1 h-px ${isSelected ? 'bg-accent opacity-25' : 'bg-line'}`} />
+      <Text variant="caption" tone={captionTone} align="center" className="-mx-1.5">
+        {method === 'cash'
+          ? t('discountTile', { percent: formatPercent(pricing.cashDiscount) })
+          : t('rateTile', { percent: formatPercent(pricing.profitRate[method]) })}
+      </Text>
+    </Pressable>
+  )
+}
+
+export const MethodTiles = ({ calculator }: { calculator: Calculator }) => (
+  <View role="radiogroup" aria-label={useTranslator(calculatorMessages)('method')} className="flex-row flex-wrap gap-2">
+    {PURCHASE_METHODS.map((method) => (
+      <MethodTile key={method} calculator={calculator} method={method} />
+    ))}
+  </View>
+)

@@ -1,0 +1,171 @@
+import {
+  calculateExcessOverCash,
+  type CashQuote,
+  type FinancingQuote,
+  type PurchaseMethod,
+  type Quote,
+} from '@qist/rules'
+import { memo, useState } from 'react'
+import { View } from 'react-native'
+
+import { Card, Divider } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { Accordion, MenuRow } from '@/components/MenuRow'
+import { ProportionBar } from '@/components/ProportionBar'
+import { HeadlineAmount } from '@/components/quote/HeadlineAmount'
+import { getFinancingRows, getTotalRow, listQuoteRows } from '@/components/quote/quoteRows'
+import { ScheduleTable } from '@/components/quote/ScheduleTable'
+import { Sheet } from '@/components/Sheet'
+import { Text } from '@/components/Text'
+import { ValueRow, ValueRows } from '@/components/ValueRows'
+import { useToday } from '@/hooks/useToday'
+import { calculatorMessages } from '@/lang/calculatorMessages'
+import { useFormatter, useLanguage, useTranslator } from '@/lang/language'
+import { quoteMessages } from '@/lang/quoteMessages'
+import { PeriodComparison } from '@/screens/calculator/PeriodComparison'
+import type { Calculator } from '@/screens/calculator/useCalculator'
+
+interface ResultProps<ResultQuote> {
+  calculator: Calculator
+  quote: ResultQuote
+}
+
+const COST_PARTS = [
+  { name: 'downPayment', className: 'bg-control' },
+  { name: 'financed', className: 'bg-financed' },
+  { name: 'profit', className: 'bg-accent' },
+] as const
+
+const CashFigures = ({ quote }: { quote: CashQuote }) => {
+  const t = useTranslator(calculatorMessages)
+  const tQuote = useTranslator(quoteMessages)
+  const language = useLanguage()
+  return (
+    <>
+      <HeadlineAmount label={tQuote('cashTotal')} amount={quote.total} note={t('paidOnce')} />
+      <ValueRows rows={listQuoteRows(quote, language)} />
+      <Divider />
+      <ValueRow {...getTotalRow(quote, language)} />
+    </>
+  )
+}
+
+const FinancingFigures = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
+  const t = useTranslator(calculatorMessages)
+  const language = useLanguage()
+  const { formatMoney } = useFormatter()
+  const rows = getFinancingRows(quote, language)
+  return (
+    <>
+      <HeadlineAmount
+        label={rows.monthly.label}
+        amount={quote.monthly}
+        note={t('paidAtSigning', { amount: rows.downPayment.value, period: rows.period.value })}
+      />
+      {quote.last !== quote.monthly && (
+        <Text variant="note" tone="muted" className="-mt-3">{`${rows.last.label}: ${rows.last.value}`}</Text>
+      )}
+      <ProportionBar segments={COST_PARTS.map(({ name, className }) => ({ weight: quote[name], className }))} />
+      <ValueRows rows={COST_PARTS.map(({ name, className }) => ({ ...rows[name], dotClassName: className }))} />
+      <Divider />
+      <ValueRows
+        rows={[
+          getTotalRow(quote, language),
+          { label: t('moreThanCash'), value: formatMoney(calculateExcessOverCash(quote, calculator.pricing)) },
+        ]}
+      />
+      <Text variant="caption" tone="muted">
+        {t('rateDisclosure', { rate: rows.rate.value, reducingRate: rows.reducingRate.value })}
+      </Text>
+    </>
+  )
+}
+
+const OwnershipBanner = memo(({ method }: { method: PurchaseMethod }) => {
+  const t = useTranslator(calculatorMessages)
+  return (
+    <View className="flex-row items-center gap-2 bg-success-soft px-4 py-3">
+      <Icon name="verified-user" tone="success" />
+      <Text variant="note" tone="success" className="flex-1">
+        {t(`${method}_ownership`)}{' '}
+        {method !== 'cash' && (
+          <Text variant="note" weight="semibold" tone="success">
+            {t('noLateFees')}
+          </Text>
+        )}
+      </Text>
+    </View>
+  )
+})
+
+const MethodExplanation = memo(({ method }: { method: PurchaseMethod }) => {
+  const t = useTranslator(calculatorMessages)
+  return (
+    <Accordion icon="help-outline" label={t('howItWorks')}>
+      {t(`${method}_explanation`)
+        .split('\n')
+        .map((paragraph) => (
+          <Text key={paragraph} tone="muted">
+            {paragraph}
+          </Text>
+        ))}
+    </Accordion>
+  )
+})
+
+const IndicativeSchedule = ({ quote }: { quote: FinancingQuote }) => {
+  const today = useToday()
+  return (
+    <>
+      <Text variant="note" tone="muted">
+        {useTranslator(calculatorMessages)('scheduleNote')}
+      </Text>
+      <ScheduleTable quote={quote} startDate={today} />
+    </>
+  )
+}
+
+const FinancingLinks = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
+  const t = useTranslator(calculatorMessages)
+  const tQuote = useTranslator(quoteMessages)
+  const { formatMoney } = useFormatter()
+  const [openSheet, setOpenSheet] = useState<'schedule' | 'periods' | null>(null)
+  const titles = { schedule: tQuote(`${quote.method}_schedule`), periods: t('comparePeriods') }
+
+  const selectPeriod = (months: number): void => {
+    calculator.setMonths(months)
+    setOpenSheet(null)
+  }
+
+  return (
+    <>
+      <MenuRow icon="event-note" label={titles.schedule} onPress={() => setOpenSheet('schedule')} />
+      <MenuRow icon="bar-chart" label={titles.periods} onPress={() => setOpenSheet('periods')} />
+      {openSheet !== null && (
+        <Sheet title={titles[openSheet]} onClose={() => setOpenSheet(null)}>
+          <ValueRow label={tQuote(`${quote.method}_down`)} value={formatMoney(quote.downPayment)} emphasis="strong" />
+          {openSheet === 'schedule' ? (
+            <IndicativeSchedule quote={quote} />
+          ) : (
+            <PeriodComparison calculator={calculator} quote={quote} onSelect={selectPeriod} />
+          )}
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+export const ResultCard = ({ calculator, quote }: ResultProps<Quote>) => (
+  <Card isFlush testID="calculator-result">
+    <View className="gap-3 p-4">
+      {quote.method === 'cash' ? (
+        <CashFigures quote={quote} />
+      ) : (
+        <FinancingFigures calculator={calculator} quote={quote} />
+      )}
+    </View>
+    <OwnershipBanner method={quote.method} />
+    {quote.method !== 'cash' && <FinancingLinks calculator={calculator} quote={quote} />}
+    <MethodExplanation method={quote.method} />
+  </Card>
+)

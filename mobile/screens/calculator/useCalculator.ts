@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { type Car, decodeCarCosts } from '@qist/contract'
+import { type Baisa, calculateCarTotal, type CarCosts, type Pricing } from '@qist/rules'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+
+import { useCarNavigation } from '@/hooks/useCarNavigation'
+import { useDebouncedValue } from '@/hooks/useDebouncedValue'
+import type { ScreenProps, TermsParams } from '@/navigation/routes'
+import {
+  type CalculatorValues,
+  createCalculatorSchema,
+  evaluateValues,
+  type Evaluation,
+  readDownPayment,
+  toDownPaymentInput,
+} from '@/screens/calculator/calculatorForm'
+import {
+  getNearestPeriod,
+  parseTermsParams,
+  restoreTerms,
+  toSavedTerms,
+  toTermsParams,
+} from '@/screens/calculator/savedTerms'
+import { type DownPaymentUnit, setLastTerms } from '@/store/calculatorSlice'
+import { useAppStore } from '@/store/hooks'
+
+export interface Calculator {
+  costs: CarCosts
+  carTotal: Baisa
+  pricing: Pricing
+  values: CalculatorValues
+  /** Null when the text cannot be read. */
+  downPaymentAmount: Baisa | null
+  evaluation: Evaluation
+  setMethod: (method: CalculatorValues['method']) => void
+  setMonths: (months: number) => void
+  setDownPaymentText: (text: string, unit?: DownPaymentUnit) => void
+  setDownPaymentAmount: (amount: Baisa, unit?: DownPaymentUnit) => void
+  applyWithTerms: () => void
+}
+
+const toLinkKey = ({ method, down, months }: TermsParams): string => [method, down, months].join()
+
+/** The calculator's form, kept in step with the route's parameters and the saved terms. */
+export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
+  const store = useAppStore()
+  const navigation = useNavigation<ScreenProps<'Calculator'>['navigation']>()
+  const { params } = useRoute<ScreenProps<'Calculator'>['route']>()
+  const { openApply } = useCarNavigation()
+  const costs = decodeCarCosts(car)
+  const carTotal = calculateCarTotal(costs)
+
+  const loadValues = (): CalculatorValues => {
+    const saved = parseTermsParams(params, pricing) ?? store.getState().calculator.lastTerms
+    const terms = restoreTerms(saved, carTotal, pricing)
+    return { ...terms, downPayment: toDownPaymentInput(terms.downPayment, saved?.unit ?? 'omr', carTotal) }
+  }
+  const [defaultValues] = useState(loadValues)
+  const { control, setValue, reset, handleSubmit } = useForm({
+    resolver: zodResolver(createCalculatorSchema(costs, pricing)),
+    defaultValues,
+  })
+  const [method, months, downPayment] = useWatch({ control, name: ['method', 'months', 'downPayment'] })
+  // Refreshed pricing can narrow the allowed periods.
+  const values = { method, months: getNearestPeriod(months, pricing), downPayment }
+  const evaluation = evaluateValues(values, costs, pricing)
+
+  const linkKey = toLinkKey(params)
+  const appliedLinkKey = useRef(linkKey)
+  const applyIncomingLink = useEffectEvent(() => {
+    if (appliedLinkKey.current !== linkKey) {
+      appliedLinkKey.current = linkKey
+      reset(loadValues())
+    }
+  })
+  useEffect(() => applyIncomingLink(), [linkKey])
+
+  const saveTerms = useEffectEvent(() => {
+    if (evaluation.quote) {
+      store.dispatch(setLastTerms(toSavedTerms(values, carTotal, pricing)))
+    }
+  })
+  const updateLink = useEffectEvent(() => {
+    if (evaluation.quote) {
+      const termsParams = toTermsParams(evaluation.quote)
+      appliedLinkKey.current = toLinkKey(termsParams)
+      navigation.setParams(termsParams)
+    }
+  })
+  // Debounced, so that a keystroke touches neither storage nor navigation.
+  const settledValuesKey = useDebouncedValue(JSON.stringify(values))
+  useEffect(() => {
+    saveTerms()
+    updateLink()
+  }, [settledValuesKey])
+  useEffect(() => () => saveTerms(), [])
+
+  return {
+    costs,
+    carTotal,
+    pricing,
+    values,
+    evaluation,
+    downPaymentAmount: readDownPayment(downPayment, carTotal),
+    setMethod: (value) => setValue('method', value),
+    setMonths: (value) => setValue('months', value),
+    setDownPaymentText: (text, unit = downPayment.unit) => setValue('downPayment', { unit, text, exactAmount: null }),
+    setDownPaymentAmount: (amount, unit = downPayment.unit) =>
+      setValue('downPayment', toDownPaymentInput(amount, unit, carTotal)),
+    applyWithTerms: handleSubmit((quote) => openApply(car, quote)),
+  }
+}
