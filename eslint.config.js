@@ -28,7 +28,7 @@ export default defineConfig(
     },
     rules: { '@typescript-eslint/no-floating-promises': 'error', '@typescript-eslint/await-thenable': 'error' },
   },
-  { files: ['**/*.cjs', 'mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['mobile/**/*.{ts,tsx}', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
 
   forbidImports(['packages/**'], ['**/backend/**', '**/mobile/**', 'node:*', 'react*']),

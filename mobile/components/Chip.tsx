@@ -20,10 +20,10 @@ export const Chip = ({ label, onPress, isSelected, role = 'button', icon, traili
       role={role}
       aria-checked={role === 'radio' ? isSelected : undefined}
       onPress={onPress}
-      className={`min-h-11 min-w-11 grow flex-row items-center justify-center gap-1 rounded-full border px-2 active:opacity-60 ${colors}`}
+      className={`min-h-11 min-w-11 max-w-48 grow flex-row items-center justify-center gap-1 rounded-full border px-2 active:opacity-60 ${colors}`}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text variant="label" tone={tone}>
+      <Text variant="label" tone={tone} className="shrink">
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} tone={isSelected ? 'accent' : 'muted'} />}

@@ -7,7 +7,7 @@ import { announceOnIos } from '@/components/announce'
 import { Icon, type IconName } from '@/components/Icon'
 import { PageColumn } from '@/components/PageColumn'
 import { Text } from '@/components/Text'
-import { describeFailure, type MutationOutcome } from '@/services/apiClient'
+import { describeFailure, isAborted, type MutationOutcome } from '@/services/apiClient'
 
 const HEADER_CLEARANCE = 64
 
@@ -66,7 +66,7 @@ export const showToast = (type: keyof typeof TOAST_CONFIG, title: string, { body
 
 /** Shows the error of a mutation result, if it has one. */
 export const showFailure = ({ error }: MutationOutcome): void => {
-  if (error) {
+  if (error && !isAborted(error)) {
     showToast('error', describeFailure(error))
   }
 }

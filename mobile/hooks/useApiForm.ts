@@ -5,7 +5,7 @@ import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormR
 import type { z } from 'zod/v3'
 
 import { SERVER_ERROR_TYPE } from '@/components/form/useField'
-import { type ApiFailure, isApiFailure } from '@/services/apiClient'
+import { type ApiFailure, isAborted, isApiFailure } from '@/services/apiClient'
 
 interface ApiFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, z.ZodTypeDef, Input>
@@ -41,6 +41,9 @@ export const useApiForm = <Input extends FieldValues, Output>({
     try {
       await onSubmit(values, idempotencyKey)
     } catch (error) {
+      if (isAborted(error)) {
+        return
+      }
       if (!isApiFailure(error)) {
         throw error
       }

@@ -23,7 +23,7 @@ export const commonMessages = defineMessages({
   loading: { en: 'Loading', ar: 'جارٍ التحميل' },
   loadMore: { en: 'Show more', ar: 'عرض المزيد' },
   loadFailed: { en: 'We could not load this', ar: 'تعذّر التحميل' },
-  offline: { en: 'Offline · showing saved data', ar: 'غير متصل · تُعرض البيانات المحفوظة' },
+  offline: { en: 'Offline', ar: 'غير متصل' },
   connectToContinue: { en: 'Connect to continue', ar: 'اتصل بالإنترنت للمتابعة' },
   unreachable: {
     en: 'Qist cannot be reached. Check your connection and try again.',
@@ -32,6 +32,7 @@ export const commonMessages = defineMessages({
   crashTitle: { en: 'Something went wrong', ar: 'حدث خطأ غير متوقع' },
   crashBody: { en: 'Your saved cars and applications are safe.', ar: 'سياراتك المحفوظة وطلباتك لم تتأثر.' },
   readAs: { en: 'Read as %{value}', ar: 'القيمة المقروءة: %{value}' },
+  readAsUnits: { en: 'Read as %{rials} OMR and %{baisa} baisa', ar: 'القيمة المقروءة: %{rials} ر.ع. و%{baisa} بيسة' },
   discardTitle: { en: 'Discard your changes?', ar: 'هل تريد تجاهل التغييرات؟' },
   discardBody: { en: 'What you typed has not been saved.', ar: 'لم يُحفظ ما كتبته بعد.' },
   discard: { en: 'Discard', ar: 'تجاهل' },

@@ -19,7 +19,7 @@ export const staffMessages = defineMessages({
   percentBounds: { en: 'From 0 to %{max}', ar: 'من 0 إلى %{max}' },
   minMonths: { en: 'Shortest period', ar: 'أقصر مدة' },
   maxMonths: { en: 'Longest period', ar: 'أطول مدة' },
-  monthBounds: { en: 'Months: 6 to 120, in steps of 6', ar: 'بالأشهر: من 6 إلى 120، من مضاعفات 6' },
+  monthBounds: { en: '6 to 120 months, in steps of 6', ar: 'بالأشهر: من 6 إلى 120، من مضاعفات 6' },
   example: { en: 'Worked example', ar: 'مثال محسوب' },
   exampleCar: {
     en: 'A car of %{price} with %{fees} in fees. Existing applications and contracts keep their figures.',

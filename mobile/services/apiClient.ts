@@ -39,6 +39,10 @@ export const isApiFailure = (error: unknown): error is ApiFailure =>
 export const isUnreachable = (error: unknown): boolean =>
   isApiFailure(error) && (error.code === 'unreachable' || error.code === 'database_unavailable')
 
+/** RTK Query aborts the mutations in flight when the session ends. */
+export const isAborted = (error: unknown): boolean =>
+  typeof error === 'object' && error !== null && 'name' in error && error.name === 'AbortError'
+
 export const isNotFound = (error: unknown): boolean => isApiFailure(error) && error.status === 404
 
 /** For a failure that is shown away from its form, where field errors have no field to stand beside. */

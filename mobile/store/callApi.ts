@@ -18,7 +18,11 @@ export type CallDispatch = ThunkDispatch<CallState, AppServices, UnknownAction>
 
 /** The thunk behind every API call. It tracks reachability, reports failures and ends the session on a 401. */
 export const callApi =
-  <Name extends EndpointName>(name: Name, request: RequestOf<Name>, options?: Partial<CallOptions>): ThunkAction<Promise<ApiResult<ResponseOf<Name>>>, CallState, AppServices, UnknownAction> =>
+  <Name extends EndpointName>(
+    name: Name,
+    request: RequestOf<Name>,
+    options?: Partial<CallOptions>,
+  ): ThunkAction<Promise<ApiResult<ResponseOf<Name>>>, CallState, AppServices, UnknownAction> =>
   async (dispatch, getState, services) => {
     const { language } = getState().preferences
     const token = endpoints[name].role === 'guest' ? null : getState().session.token

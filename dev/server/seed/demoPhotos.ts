@@ -25,8 +25,15 @@ const VIEWS = [
 const renderViews = async ({ bodyStyle, color }: Appearance): Promise<Buffer[]> => {
   const artwork = await readFile(new URL(`../../artwork/${bodyStyle}.svg`, import.meta.url), 'utf8')
   const paintedArtwork = Buffer.from(artwork.replace(/ color="[^"]*"/, ` color="${PAINT_COLORS[color]}"`))
-  const raster = await sharp(paintedArtwork).flatten({ background: BACKDROP_COLOR }).png({ compressionLevel: 1 }).toBuffer()
-  return Promise.all(VIEWS.map(({ region, isMirrored }) => sharp(raster).extract(region).flop(isMirrored).jpeg({ quality: 95 }).toBuffer()))
+  const raster = await sharp(paintedArtwork)
+    .flatten({ background: BACKDROP_COLOR })
+    .png({ compressionLevel: 1 })
+    .toBuffer()
+  return Promise.all(
+    VIEWS.map(({ region, isMirrored }) =>
+      sharp(raster).extract(region).flop(isMirrored).jpeg({ quality: 95 }).toBuffer(),
+    ),
+  )
 }
 
 export const getAppearanceKey = ({ bodyStyle, color }: Appearance): string => `${bodyStyle} ${color}`

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { CarPhoto } from '@/components/car/CarPhoto'
 import { Text } from '@/components/Text'
+import { useTextBasis } from '@/components/useTextBasis'
 import { useFormatter } from '@/lang/language'
 
 interface CarSummaryRowProps {
@@ -17,7 +18,7 @@ export const CarSummaryRow = ({ car, subtitle, accessory }: CarSummaryRowProps) 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">
       <CarPhoto url={car.thumbnailUrl} className="h-12.5 w-20 rounded-chip" />
-      <View className="shrink grow basis-[7rem]">
+      <View className="shrink grow" style={useTextBasis(7)}>
         <Text weight="semibold">{formatCarTitle(car)}</Text>
         <Text variant="note" tone="muted">
           {subtitle}

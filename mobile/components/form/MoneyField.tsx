@@ -1,17 +1,24 @@
-import { vocabulary } from '@qist/i18n'
-import { type Baisa, formatAmount, parseAlternativeMoney, parseMoney } from '@qist/rules'
+import { formatters, type Language, vocabulary } from '@qist/i18n'
+import { type Baisa, BAISA_PER_OMR, formatAmount, parseAlternativeMoney, parseMoney } from '@qist/rules'
 
 import { TextField, type TextFieldProps } from '@/components/form/TextField'
 import { Text } from '@/components/Text'
 import { commonMessages } from '@/lang/commonMessages'
-import { useFormatter, useLanguage, useTranslator } from '@/lang/language'
+import { useLanguage, useTranslator } from '@/lang/language'
 
-/** Puts how `text` was read above `hint`, unless the text already spells out `amount` unambiguously. */
+const describeReading = (text: string, amount: Baisa, language: Language): string | undefined => {
+  const t = commonMessages[language]
+  // Echoing "2.000" as "OMR 2.000" would not tell the user that it is two rials.
+  if (parseAlternativeMoney(text) !== null) {
+    return t('readAsUnits', { rials: Math.floor(amount / BAISA_PER_OMR), baisa: amount % BAISA_PER_OMR })
+  }
+  return text === formatAmount(amount) ? undefined : t('readAs', { value: formatters[language].formatMoney(amount) })
+}
+
+/** Puts how `text` was read above `hint`. */
 export const useMoneyHint = (text: string, amount: Baisa | null, hint?: string): string => {
-  const t = useTranslator(commonMessages)
-  const { formatMoney } = useFormatter()
-  const needsReading = amount !== null && (text !== formatAmount(amount) || parseAlternativeMoney(text) !== null)
-  return [needsReading && t('readAs', { value: formatMoney(amount) }), hint].filter(Boolean).join('\n')
+  const language = useLanguage()
+  return [amount !== null && describeReading(text, amount, language), hint].filter(Boolean).join('\n')
 }
 
 export const MoneyField = ({ value = '', hint, ...props }: TextFieldProps) => {

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { Pressable } from 'react-native'
 
-import type { Option } from '@/components/form/choice'
+import type { ChoiceProps, Option } from '@/components/form/choice'
 import { Field, getBoxClasses } from '@/components/form/Field'
 import { OptionSheet } from '@/components/form/OptionSheet'
 import { type FieldBinding, useField } from '@/components/form/useField'
@@ -36,6 +36,29 @@ export const SelectField = ({ label, valueLabel, error, isDisabled, onPress }: S
   </Field>
 )
 
+interface SelectProps<Value> extends ChoiceProps<Value>, Pick<SelectFieldProps, 'error' | 'isDisabled'> {
+  onAddOption?: (name: string) => void
+}
+
+export const Select = <Value,>({ error, isDisabled, ...sheetProps }: SelectProps<Value>) => {
+  const t = useTranslator(commonMessages)
+  const [isOpen, setOpen] = useState(false)
+  const { label, options, value } = sheetProps
+  const valueLabel = options.find((option) => option.value === value)?.label ?? String(value || t('choose'))
+  return (
+    <>
+      <SelectField
+        label={label}
+        valueLabel={valueLabel}
+        error={error}
+        isDisabled={isDisabled}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <OptionSheet {...sheetProps} onClose={() => setOpen(false)} />}
+    </>
+  )
+}
+
 interface FormSelectProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   label: string
   /** The empty string stands for no selection. */
@@ -53,11 +76,8 @@ export const FormSelect = <Values extends FieldValues, Output>({
   onValueChange,
   ...binding
 }: FormSelectProps<Values, Output>) => {
-  const t = useTranslator(commonMessages)
   const field = useField(binding)
-  const [isOpen, setOpen] = useState(false)
   const value = String(field.value ?? '')
-  const valueLabel = options.find((option) => option.value === value)?.label ?? (value || t('choose'))
 
   const selectValue = (selected: string): void => {
     if (selected !== value) {
@@ -67,24 +87,14 @@ export const FormSelect = <Values extends FieldValues, Output>({
   }
 
   return (
-    <>
-      <SelectField
-        label={label}
-        valueLabel={valueLabel}
-        error={field.error}
-        isDisabled={isDisabled}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          label={label}
-          options={options}
-          value={value}
-          onChange={selectValue}
-          onAddOption={allowsNewOption ? selectValue : undefined}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <Select
+      label={label}
+      options={options}
+      value={value}
+      error={field.error}
+      isDisabled={isDisabled}
+      onChange={selectValue}
+      onAddOption={allowsNewOption ? selectValue : undefined}
+    />
   )
 }

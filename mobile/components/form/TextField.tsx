@@ -35,7 +35,7 @@ export const TextField = ({
   const layoutDirection = useDirection()
   const writingDirection = direction ?? layoutDirection
   const font = isEmphasized ? 'font-plex-semibold' : 'font-plex-regular'
-  const height = inputProps.multiline ? 'min-h-28 py-3' : 'min-h-11 py-0'
+  const height = inputProps.multiline ? 'min-h-28 py-3 web:resize-none' : 'min-h-11 py-0'
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View className="flex-row gap-2">

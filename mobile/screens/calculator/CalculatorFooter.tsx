@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { announceOnIos } from '@/components/announce'
 import { Text } from '@/components/Text'
+import { useTextBasis } from '@/components/useTextBasis'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useLanguage, useTranslator } from '@/lang/language'
@@ -40,12 +41,9 @@ export const CalculatorFooter = ({ calculator }: { calculator: Calculator }) => 
             {terms}
           </Text>
         </View>
-        <OnlineButton
-          className="shrink grow basis-[8rem]"
-          label={t('applyWithTerms')}
-          isDisabled={!quote}
-          onPress={calculator.applyWithTerms}
-        />
+        <View className="shrink grow" style={useTextBasis(8)}>
+          <OnlineButton label={t('applyWithTerms')} isDisabled={!quote} onPress={calculator.applyWithTerms} />
+        </View>
       </View>
     </>
   )

@@ -2,7 +2,6 @@ import { type Car, decodeCarCosts } from '@qist/contract'
 import { calculateCarTotal, type Pricing } from '@qist/rules'
 import { useRoutePath } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
-import { memo } from 'react'
 import { Platform, Share, View } from 'react-native'
 
 import { Card } from '@/components/Card'
@@ -25,7 +24,8 @@ import { Screen } from '@/screens/shared/Screen'
 import { UnavailableCarFooter, UnpublishedCarView } from '@/screens/shared/UnavailableCar'
 import { publicApi } from '@/store/publicApi'
 
-const CalculatorBody = memo(({ car, pricing }: { car: Car; pricing: Pricing }) => {
+// Not memoized: in React 19.2, useEffectEvent keeps its first closure inside a memo component.
+const CalculatorBody = ({ car, pricing }: { car: Car; pricing: Pricing }) => {
   const t = useTranslator(calculatorMessages)
   const calculator = useCalculator(car, pricing)
   const { method } = calculator.values
@@ -51,7 +51,7 @@ const CalculatorBody = memo(({ car, pricing }: { car: Car; pricing: Pricing }) =
       {quote && <ResultCard calculator={calculator} quote={quote} />}
     </ScrollBody>
   )
-})
+}
 
 /** In a browser, the address bar holds the same link. */
 const ShareButton = () => {

@@ -79,7 +79,7 @@ export const DownPaymentField = ({ calculator, method }: FinancingControlProps) 
         value={text}
         onChangeText={setDownPaymentText}
         error={describeError(calculator, language)}
-        hint={useMoneyHint(text, downPaymentAmount, minimumHint)}
+        hint={useMoneyHint(text, downPaymentAmount, calculator.evaluation.error ? undefined : minimumHint)}
         accessory={
           <SegmentedControl
             label={t('unit')}

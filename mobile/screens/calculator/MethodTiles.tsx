@@ -1,12 +1,23 @@
 import { formatAmount, PURCHASE_METHODS, type PurchaseMethod } from '@qist/rules'
 import { Pressable, View } from 'react-native'
 
-import { Text } from '@/components/Text'
+import { Text, type TextProps } from '@/components/Text'
+import { useTextBasis } from '@/components/useTextBasis'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useTranslator } from '@/lang/language'
 import { quoteMessages } from '@/lang/quoteMessages'
 import { evaluateValues } from '@/screens/calculator/calculatorForm'
 import type { Calculator } from '@/screens/calculator/useCalculator'
+
+const NO_BREAK_SPACE = '\u00a0'
+
+/** A tile on a 320-point screen fits nine characters at heading size and ten at body size. */
+const getAmountVariant = (amount: string): TextProps['variant'] => {
+  if (amount.length <= 9) {
+    return 'heading'
+  }
+  return amount.length === 10 ? 'body' : 'caption'
+}
 
 const MethodTile = ({ calculator, method }: { calculator: Calculator; method: PurchaseMethod }) => {
   const t = useTranslator(calculatorMessages)
@@ -14,6 +25,7 @@ const MethodTile = ({ calculator, method }: { calculator: Calculator; method: Pu
   const { formatMoney, formatPercent } = useFormatter()
   const { values, costs, pricing } = calculator
   const { quote, error } = evaluateValues({ ...values, method }, costs, pricing)
+  const amount = quote ? formatAmount(quote.method === 'cash' ? quote.total : quote.monthly) : ''
   const isSelected = values.method === method
   const mainTone = isSelected ? 'accent' : 'ink'
   const captionTone = isSelected ? 'accent' : 'muted'
@@ -24,16 +36,24 @@ const MethodTile = ({ calculator, method }: { calculator: Calculator; method: Pu
       role="radio"
       aria-checked={isSelected}
       onPress={() => calculator.setMethod(method)}
-      className={`shrink grow basis-[5.6rem] rounded-field active:opacity-70 ${border}`}
+      style={useTextBasis(5.6)}
+      className={`shrink grow rounded-field active:opacity-70 ${border}`}
     >
       <Text variant="label" tone={mainTone} align="center" className="-mx-1.5">
         {tQuote(method)}
       </Text>
-      <View className="-mx-1.5 min-h-11 grow justify-center">
+      <View className="-mx-1.5 min-h-11 justify-end">
         {quote ? (
           <>
-            <Text variant="heading" tone={mainTone} align="center" adjustsFontSizeToFit numberOfLines={1}>
-              {formatAmount(quote.method === 'cash' ? quote.total : quote.monthly)}
+            <Text
+              variant={getAmountVariant(amount)}
+              weight="semibold"
+              tone={mainTone}
+              align="center"
+              adjustsFontSizeToFit
+              numberOfLines={1}
+            >
+              {amount}
             </Text>
             <Text variant="caption" tone={captionTone} align="center">
               {t(method === 'cash' ? 'once' : 'perMonth')}
@@ -42,7 +62,7 @@ const MethodTile = ({ calculator, method }: { calculator: Calculator; method: Pu
         ) : (
           <Text variant="caption" weight="medium" tone={mainTone} align="center">
             {error.code === 'down_payment_too_low'
-              ? t('needsAtLeast', { amount: formatMoney(error.limit) })
+              ? t('needsAtLeast', { amount: formatMoney(error.limit).replace(NO_BREAK_SPACE, ' ') })
               : t('needsValidAmount')}
           </Text>
         )}

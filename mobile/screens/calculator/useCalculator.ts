@@ -83,7 +83,7 @@ export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
     }
   })
   const updateLink = useEffectEvent(() => {
-    if (evaluation.quote) {
+    if (evaluation.quote && toLinkKey(toTermsParams(evaluation.quote)) !== linkKey) {
       const termsParams = toTermsParams(evaluation.quote)
       appliedLinkKey.current = toLinkKey(termsParams)
       navigation.setParams(termsParams)

@@ -4,9 +4,9 @@ import { useState } from 'react'
 
 import { PressableCard } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
-import { ChipGroup } from '@/components/form/ChipGroup'
 import { type Option, toOptions } from '@/components/form/choice'
 import { SearchField } from '@/components/form/SearchField'
+import { Select } from '@/components/form/SelectField'
 import { PagedList } from '@/components/PagedList'
 import { ApplicationSummary, BuyerRow } from '@/components/purchase/PurchaseSummaries'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
@@ -40,7 +40,7 @@ export const ApplicationQueueScreen = ({ navigation }: ScreenProps<'ApplicationQ
   const header = (
     <>
       <SearchField label={t('searchApplications')} value={searchText} onChangeText={setSearchText} />
-      <ChipGroup label={tCommon('status')} options={statusOptions} value={status} onChange={setStatus} />
+      <Select label={tCommon('status')} options={statusOptions} value={status} onChange={setStatus} />
     </>
   )
   return (

@@ -1,4 +1,0 @@
-const { getDefaultConfig } = require('expo/metro-config')
-const { withUniwindConfig } = require('uniwind/metro')
-
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: './theme.css' })
