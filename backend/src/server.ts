@@ -1,12 +1,11 @@
 import { once } from 'node:events'
-import http from 'node:http'
-import https from 'node:https'
 import { type AddressInfo, isIPv6 } from 'node:net'
 
 import { getKeyId } from '@/adapters/dataKey'
 import { startJobQueue } from '@/adapters/jobQueue'
 import { createRateLimiters } from '@/adapters/rateLimiter'
 import { createApp, type HttpOptions } from '@/app'
+import { closeHttpServer, createHttpServer, type TlsCredentials } from '@/httpServer'
 import { startWorkers } from '@/jobs/workers'
 import { migrateDatabase } from '@/migrations'
 import { findEncryptedSample } from '@/models/applicationModel'
@@ -18,7 +17,7 @@ export interface ServerOptions extends HttpOptions {
   databaseUrl: string
   host: string
   port: number
-  tls?: { cert: Buffer; key: Buffer }
+  tls?: TlsCredentials
 }
 
 export interface RunningServer {
@@ -29,7 +28,6 @@ export interface RunningServer {
 }
 
 const SHUTDOWN_TIMEOUT_MS = 10_000
-const IDLE_CHECK_INTERVAL_MS = 50
 
 const createServices = async (adapters: Adapters, databaseUrl: string): Promise<Services> => {
   const { logger, dataKey } = adapters
@@ -51,23 +49,13 @@ const createServices = async (adapters: Adapters, databaseUrl: string): Promise<
   return { ...adapters, database, jobQueue, rateLimiters, loadReferenceData: createReferenceLoader() }
 }
 
-const closeServer = async (server: http.Server): Promise<void> => {
-  // `close` ends only the connections that are idle at that moment.
-  const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS)
-  const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS)
-  await once(server.close(), 'close')
-  clearInterval(idleCheck)
-  clearTimeout(timeout)
-}
-
 /** Migrates the database, starts the job workers and listens. */
 export const startServer = async (adapters: Adapters, options: ServerOptions): Promise<RunningServer> => {
   const { host, tls } = options
   const services = await createServices(adapters, options.databaseUrl)
   await startWorkers(services)
 
-  const app = createApp(services, options)
-  const server = tls ? https.createServer(tls, app) : http.createServer(app)
+  const server = createHttpServer(createApp(services, options), tls)
   await once(server.listen(options.port, host), 'listening')
   const { port } = server.address() as AddressInfo
 
@@ -75,7 +63,7 @@ export const startServer = async (adapters: Adapters, options: ServerOptions): P
     url: `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`,
     services,
     stop: async () => {
-      await closeServer(server)
+      await closeHttpServer(server, SHUTDOWN_TIMEOUT_MS)
       await services.jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS })
       await services.database.destroy()
     },

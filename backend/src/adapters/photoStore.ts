@@ -21,7 +21,7 @@ const RASTER_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff']
 // Each upload is processed once, so the operation cache would only hold memory.
 sharp.cache(false)
 
-export const getThumbnailPath = (photoPath: string): string => photoPath.replace(/\.jpg$/, '-small.jpg')
+export const getThumbnailPath = (photoPath: string): string => `${photoPath.slice(0, -'.jpg'.length)}-small.jpg`
 
 const resizePhoto = (photo: Uint8Array, maxPixels: number): Promise<Buffer> =>
   sharp(photo, { autoOrient: true, failOn: 'error' })

@@ -1,4 +1,13 @@
-import { ApiError, decodeCarCosts, decodePricing, requireFound, requireOwned, verifyQuote } from '@qist/contract'
+import {
+  ApiError,
+  type Car,
+  carSummarySchema,
+  decodeCarCosts,
+  decodePricing,
+  requireFound,
+  requireOwned,
+  verifyQuote,
+} from '@qist/contract'
 import { LIMITS } from '@qist/rules'
 
 import type { Controller } from '@/controllers/controller'
@@ -11,14 +20,14 @@ import {
   listOpenApplications,
   toSearchTerms,
 } from '@/models/applicationModel'
-import { type CarRow, lockCar, toCar, toCarSummary } from '@/models/carModel'
+import { lockCar, toCar } from '@/models/carModel'
 import type { Database } from '@/models/database'
 import { mapPage } from '@/models/paging'
 import { findPricing } from '@/models/pricingModel'
 import { updateUser } from '@/models/userModel'
 import { runInTransaction } from '@/services'
 
-const assertCanApply = async (database: Database, userId: string, car: CarRow): Promise<void> => {
+const assertCanApply = async (database: Database, userId: string, car: Car): Promise<void> => {
   const openApplications = await listOpenApplications(database, 'userId', userId)
   const duplicate = openApplications.find(({ carId }) => carId === car.id)
   if (duplicate) {
@@ -36,17 +45,17 @@ export const createApplication: Controller<'createApplication'> = (context, inpu
   runInTransaction(context, async (scope) => {
     const { database, dataKey, clock, language } = scope
     const user = await lockActiveUser(scope)
-    const car = requireFound(await lockCar(database, input.carId))
+    const car = toCar(requireFound(await lockCar(database, input.carId)))
     await assertCanApply(database, user.id, car)
     const pricing = decodePricing(requireFound(await findPricing(database)))
-    const quote = verifyQuote(input, decodeCarCosts(toCar(car)), pricing)
+    const quote = verifyQuote(input, decodeCarCosts(car), pricing)
 
     const { fullName, phone, nationalId } = input
     const now = clock.now()
     const application = await insertApplication(database, {
       userId: user.id,
       carId: car.id,
-      car: toCarSummary(car),
+      car: carSummarySchema.parse(car),
       quote,
       fullName,
       phone,

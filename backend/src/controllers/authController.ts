@@ -26,7 +26,8 @@ export const getSignInChannels: Controller<'getSignInChannels'> = async ({ sende
 })
 
 export const requestCode: Controller<'requestCode'> = async (context, { to }) => {
-  const { clientAddress, clock, database, dataKey, rateLimiters } = context
+  const { clock, database, dataKey, rateLimiters } = context
+  const clientAddress = context.getClientAddress()
   const channel = parsePhone(to) ? 'sms' : 'email'
   const sendMessage = context.senders[channel]
   if (!sendMessage) {

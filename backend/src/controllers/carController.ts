@@ -19,11 +19,11 @@ const toCarFilter = (query: CarQuery, { catalog, pricing }: ReferenceData): CarF
 
 export const listCars: Controller<'listCars'> = async ({ database, loadReferenceData }, query) => {
   const filter = toCarFilter(query, await loadReferenceData(database))
-  const [page, total] = await Promise.all([
-    fetchCarPage(database, filter, query.sort ?? 'newest', query),
-    query.cursor ? undefined : countCars(database, filter),
-  ])
-  return { ...mapPage(page, toCar), total }
+  const page = await fetchCarPage(database, filter, query, {
+    sort: query.sort ?? 'newest',
+    includeTotal: !query.cursor,
+  })
+  return { ...mapPage(page, toCar), total: page.total }
 }
 
 export const getCar: Controller<'getCar'> = async ({ database }, { id }) => {

@@ -6,7 +6,7 @@ import type { Services } from '@/services'
 
 export interface GuestContext extends Services {
   language: Language
-  clientAddress: string
+  getClientAddress: () => string
 }
 
 export interface SessionContext extends GuestContext {

@@ -52,7 +52,8 @@ export const updateCar: Controller<'updateCar'> = (context, changes) =>
 
 export const listStaffCars: Controller<'listStaffCars'> = async ({ database, loadReferenceData }, query) => {
   const modelIds = query.q ? searchModelIds((await loadReferenceData(database)).catalog, query.q) : undefined
-  return mapPage(await fetchCarPage(database, { status: query.status, modelIds }, 'newest', query), toCar)
+  const filter = { status: query.status, modelIds }
+  return mapPage(await fetchCarPage(database, filter, query, { sort: 'newest', includeTotal: false }), toCar)
 }
 
 export const getStaffCar: Controller<'getStaffCar'> = async ({ database }, { id }) =>

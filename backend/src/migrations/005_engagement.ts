@@ -32,7 +32,8 @@ export const up = async (database: QueryExecutorProvider): Promise<void> => {
 
     create table notifications (
       id bigint generated always as identity primary key,
-      user_id bigint not null references users,
+      -- No foreign key: user rows are never deleted, and the check would double the cost of a mass insert.
+      user_id bigint not null,
       type text not null check (type in ('application', 'payment_upcoming', 'payment_late', 'offer', 'car_alert')),
       message jsonb not null,
       target_route text not null,

@@ -1,11 +1,11 @@
 import { type CarSort, createFieldError, type Page, type PageQuery } from '@qist/contract'
 import type { AmountRange, Baisa, CarCriteria, CarStatus, Transmission } from '@qist/rules'
-import { type Expression, type SqlBool, sql } from 'kysely'
 
-import type { CarRow } from '@/models/carModel'
+import { LISTED_CAR_COLUMNS, type ListedCarRow } from '@/models/carModel'
 import { buildCarConditions } from '@/models/criteriaSql'
-import { type Database, rowCount } from '@/models/database'
-import { fetchPageById, getPageSize, parseCursor, toPage } from '@/models/paging'
+import type { Database } from '@/models/database'
+import { getPageSize, parseCursor, toPage } from '@/models/paging'
+import { type BindParameter, fetchRowByText } from '@/models/textQuery'
 
 export interface CarFilter {
   status?: CarStatus | null
@@ -16,58 +16,77 @@ export interface CarFilter {
   transmission?: Transmission | null
 }
 
-const SORT_ORDERS = {
-  price_asc: { column: 'price', direction: 'asc' },
-  price_desc: { column: 'price', direction: 'desc' },
-  year_desc: { column: 'year', direction: 'desc' },
-  mileage_asc: { column: 'mileageKm', direction: 'asc' },
-} as const
-
-const buildFilterCondition = (filter: CarFilter): Expression<SqlBool> => {
-  const { status, criteria, modelIds, minPrice, totalRange, transmission } = filter
-  const conditions = [
-    status ? sql`status = ${sql.lit(status)}` : sql`true`,
-    ...(criteria ? buildCarConditions(criteria) : []),
-    modelIds && sql`model_id = any(${modelIds})`,
-    minPrice && sql`price >= ${minPrice}`,
-    totalRange && sql`total between ${totalRange.min} and ${totalRange.max}`,
-    transmission && sql`transmission = ${transmission}`,
-  ]
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`
+interface SortOrder {
+  direction: 'asc' | 'desc'
+  /** Ties, and an order without a key, go by id. */
+  key?: { column: string; field: 'price' | 'year' | 'mileageKm' }
 }
 
+const SORT_ORDERS: Record<CarSort, SortOrder> = {
+  newest: { direction: 'desc' },
+  price_asc: { direction: 'asc', key: { column: 'price', field: 'price' } },
+  price_desc: { direction: 'desc', key: { column: 'price', field: 'price' } },
+  year_desc: { direction: 'desc', key: { column: 'year', field: 'year' } },
+  mileage_asc: { direction: 'asc', key: { column: 'mileage_km', field: 'mileageKm' } },
+}
+
+const buildFilterCondition = (filter: CarFilter, bindParameter: BindParameter): string => {
+  const { status, criteria, modelIds, minPrice, totalRange, transmission } = filter
+  const conditions = [
+    status ? `status = ${bindParameter(status)}` : 'true',
+    ...(criteria ? buildCarConditions(criteria, bindParameter) : []),
+    modelIds && `model_id = any(${bindParameter(modelIds)})`,
+    minPrice && `price >= ${bindParameter(minPrice)}`,
+    totalRange && `total between ${bindParameter(totalRange.min)} and ${bindParameter(totalRange.max)}`,
+    transmission && `transmission = ${bindParameter(transmission)}`,
+  ]
+  return conditions.filter(Boolean).join(' and ')
+}
+
+const buildCursorCondition = ({ direction, key }: SortOrder, cursor: string, bindParameter: BindParameter): string => {
+  const operator = direction === 'asc' ? '>' : '<'
+  const { id, sortValue } = parseCursor(cursor)
+  if (!key) {
+    return `id ${operator} ${bindParameter(id)}`
+  }
+  if (sortValue === undefined) {
+    throw createFieldError('cursor', 'invalid')
+  }
+  return `(${key.column}, id) ${operator} (${bindParameter(sortValue)}, ${bindParameter(id)})`
+}
+
+const buildCountQuery = (condition: string): string => `select count(*)::integer from cars where ${condition}`
+
 export const countCars = async (database: Database, filter: CarFilter): Promise<number> => {
-  const { count } = await database
-    .selectFrom('cars')
-    .select(rowCount)
-    .where(buildFilterCondition(filter))
-    .executeTakeFirstOrThrow()
+  const { count } = await fetchRowByText<{ count: number }>(database, (bindParameter) =>
+    buildCountQuery(buildFilterCondition(filter, bindParameter)),
+  )
   return count
 }
 
+/** One round trip. The page arrives as one JSON value, which Node parses faster than twenty wide rows. */
 export const fetchCarPage = async (
   database: Database,
   filter: CarFilter,
-  sort: CarSort,
   page: PageQuery,
-): Promise<Page<CarRow>> => {
-  let query = database.selectFrom('cars').selectAll().where(buildFilterCondition(filter))
-  if (sort === 'newest') {
-    return fetchPageById(query, 'id', page)
-  }
-
-  const { column, direction } = SORT_ORDERS[sort]
-  if (page.cursor) {
-    const { id, sortValue } = parseCursor(page.cursor)
-    if (sortValue === undefined) {
-      throw createFieldError('cursor', 'invalid')
-    }
-    query = query.where(sql`(${sql.ref(column)}, id)`, direction === 'asc' ? '>' : '<', sql`(${sortValue}, ${id})`)
-  }
-  const rows = await query
-    .orderBy(column, direction)
-    .orderBy('id', direction)
-    .limit(getPageSize(page) + 1)
-    .execute()
-  return toPage(rows, page, (row) => `${row.id}_${row[column]}`)
+  { sort, includeTotal }: { sort: CarSort; includeTotal: boolean },
+): Promise<Page<ListedCarRow> & { total?: number }> => {
+  const order = SORT_ORDERS[sort]
+  const { direction, key } = order
+  const { rows, total } = await fetchRowByText<{ rows: ListedCarRow[] | null; total?: number }>(
+    database,
+    (bindParameter) => {
+      const condition = buildFilterCondition(filter, bindParameter)
+      return `
+      select json_agg(page) as rows ${includeTotal ? `, (${buildCountQuery(condition)}) as total` : ''}
+      from (
+        select ${LISTED_CAR_COLUMNS} from cars
+        where ${condition} and ${page.cursor ? buildCursorCondition(order, page.cursor, bindParameter) : 'true'}
+        order by ${key ? `${key.column} ${direction},` : ''} cars.id ${direction}
+        limit ${bindParameter(getPageSize(page) + 1)}
+      ) page`
+    },
+  )
+  const { items, nextCursor } = toPage(rows ?? [], page, (row) => (key ? `${row.id}_${row[key.field]}` : row.id))
+  return { items, nextCursor, total }
 }

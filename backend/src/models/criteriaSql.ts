@@ -2,18 +2,19 @@ import { type CarCriteria, foldName } from '@qist/rules'
 import { type Expression, type SqlBool, sql } from 'kysely'
 
 import type { CarTable, CriteriaColumns } from '@/models/tables'
+import type { BindParameter } from '@/models/textQuery'
 
 // The car list and alert matching both derive their SQL from this table, so they cannot disagree.
 const COMPARISONS = [
-  { carColumn: 'makeKey', operator: sql`=`, criterion: 'makeKey' },
-  { carColumn: 'modelKey', operator: sql`=`, criterion: 'modelKey' },
-  { carColumn: 'year', operator: sql`>=`, criterion: 'yearFrom' },
-  { carColumn: 'year', operator: sql`<=`, criterion: 'yearTo' },
-  { carColumn: 'price', operator: sql`<=`, criterion: 'maxPrice' },
-  { carColumn: 'fuel', operator: sql`=`, criterion: 'fuel' },
+  { carField: 'makeKey', carColumn: 'make_key', operator: '=', criterion: 'makeKey' },
+  { carField: 'modelKey', carColumn: 'model_key', operator: '=', criterion: 'modelKey' },
+  { carField: 'year', carColumn: 'year', operator: '>=', criterion: 'yearFrom' },
+  { carField: 'year', carColumn: 'year', operator: '<=', criterion: 'yearTo' },
+  { carField: 'price', carColumn: 'price', operator: '<=', criterion: 'maxPrice' },
+  { carField: 'fuel', carColumn: 'fuel', operator: '=', criterion: 'fuel' },
 ] as const
 
-type ComparedCar = Pick<CarTable, (typeof COMPARISONS)[number]['carColumn']>
+type ComparedCar = Pick<CarTable, (typeof COMPARISONS)[number]['carField']>
 
 export const toCriteriaColumns = ({ make, model, yearFrom, yearTo, maxPrice, fuel }: CarCriteria): CriteriaColumns => ({
   makeKey: make === null ? null : foldName(make),
@@ -25,18 +26,18 @@ export const toCriteriaColumns = ({ make, model, yearFrom, yearTo, maxPrice, fue
 })
 
 /** Conditions on `cars` that select the rows matching `criteria`. */
-export const buildCarConditions = (criteria: CarCriteria): Expression<SqlBool>[] => {
+export const buildCarConditions = (criteria: CarCriteria, bindParameter: BindParameter): string[] => {
   const columns = toCriteriaColumns(criteria)
   return COMPARISONS.filter(({ criterion }) => columns[criterion] !== null).map(
-    ({ carColumn, operator, criterion }) => sql`${sql.ref(carColumn)} ${operator} ${columns[criterion]}`,
+    ({ carColumn, operator, criterion }) => `${carColumn} ${operator} ${bindParameter(columns[criterion])}`,
   )
 }
 
 /** A condition on `alerts` that selects the rows that `car` matches. */
 export const buildAlertCondition = (car: ComparedCar): Expression<SqlBool> => {
   const conditions = COMPARISONS.map(
-    ({ carColumn, operator, criterion }) =>
-      sql`(${sql.ref(criterion)} is null or ${car[carColumn]} ${operator} ${sql.ref(criterion)})`,
+    ({ carField, operator, criterion }) =>
+      sql`(${sql.ref(criterion)} is null or ${car[carField]} ${sql.raw(operator)} ${sql.ref(criterion)})`,
   )
   return sql`(${sql.join(conditions, sql` and `)})`
 }

@@ -4,8 +4,9 @@ import type { IsoDate } from '@qist/rules'
 import { type RawBuilder, type Selectable, sql } from 'kysely'
 
 import { type Database, rowCount } from '@/models/database'
-import { fetchPageById } from '@/models/paging'
+import { getPageSize, parseCursor, toPage } from '@/models/paging'
 import type { NotificationTable } from '@/models/tables'
+import { type BindParameter, fetchRowByText, toIsoTimestampSql } from '@/models/textQuery'
 
 export type NotificationRow = Selectable<NotificationTable>
 
@@ -45,21 +46,34 @@ export const insertNotifications = async (
 export const findNotification = (database: Database, id: string): Promise<NotificationRow | undefined> =>
   database.selectFrom('notifications').selectAll().where('id', '=', id).executeTakeFirst()
 
-export const fetchNotificationPage = (
+const buildUnreadQuery = (userId: string, bindParameter: BindParameter): string =>
+  `select count(*)::integer as unread from notifications where user_id = ${bindParameter(userId)} and not read`
+
+export const countUnread = (database: Database, userId: string): Promise<{ unread: number }> =>
+  fetchRowByText(database, (bindParameter) => buildUnreadQuery(userId, bindParameter))
+
+type InboxRow = Pick<NotificationRow, 'id' | 'type' | 'message' | 'targetRoute' | 'read'> & { createdAt: string }
+
+/** One round trip, because every open app polls this. */
+export const fetchInboxPage = async (
   database: Database,
   userId: string,
   page: PageQuery,
-): Promise<Page<NotificationRow>> =>
-  fetchPageById(database.selectFrom('notifications').selectAll().where('userId', '=', userId), 'id', page)
-
-export const countUnread = async (database: Database, userId: string): Promise<number> => {
-  const { count } = await database
-    .selectFrom('notifications')
-    .select(rowCount)
-    .where('userId', '=', userId)
-    .where('read', '=', false)
-    .executeTakeFirstOrThrow()
-  return count
+): Promise<Page<InboxRow> & { unread: number }> => {
+  const { rows, unread } = await fetchRowByText<{ rows: InboxRow[] | null; unread: number }>(
+    database,
+    (bindParameter) => `
+      select json_agg(page) as rows, (${buildUnreadQuery(userId, bindParameter)})
+      from (
+        select id::text, type, message, target_route as "targetRoute", read,
+          ${toIsoTimestampSql('created_at')} as "createdAt"
+        from notifications
+        where user_id = ${bindParameter(userId)}
+          and ${page.cursor ? `id < ${bindParameter(parseCursor(page.cursor).id)}` : 'true'}
+        order by notifications.id desc limit ${bindParameter(getPageSize(page) + 1)}
+      ) page`,
+  )
+  return { ...toPage(rows ?? [], page, (row) => row.id), unread }
 }
 
 /** Marks all of the user's notifications when `ids` is undefined. */

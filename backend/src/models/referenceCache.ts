@@ -3,6 +3,7 @@ import type { Pricing } from '@qist/rules'
 import { sql } from 'kysely'
 
 import { type Catalog, loadCatalog } from '@/models/catalogModel'
+import { createBatchedLookup } from '@/models/batching'
 import type { Database } from '@/models/database'
 import { findPricing } from '@/models/pricingModel'
 
@@ -19,12 +20,19 @@ const revisionQuery = sql<{ revision: string }>`
   select concat((select count(*) from models), ':', (select max(id) from pricing_revisions)) as revision
 `
 
+const REVISION_KEY = 'current'
+
+const findRevision = createBatchedLookup(
+  async (database) => (await revisionQuery.execute(database)).rows,
+  () => REVISION_KEY,
+)
+
 /** Caches the catalog and the pricing, and revalidates on every call, so a change on any server is seen at once. */
 export const createReferenceLoader = (): ReferenceLoader => {
   let cached: { revision: string | undefined; data: ReferenceData } | undefined
 
   return async (database) => {
-    const revision = (await revisionQuery.execute(database)).rows[0]?.revision
+    const revision = (await findRevision(database, REVISION_KEY))?.revision
     if (cached && cached.revision === revision) {
       return cached.data
     }

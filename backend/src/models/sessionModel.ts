@@ -2,6 +2,7 @@ import { hash } from 'node:crypto'
 
 import type { User } from '@qist/contract'
 
+import { createBatchedLookup } from '@/models/batching'
 import type { Database } from '@/models/database'
 
 export interface Session {
@@ -12,7 +13,7 @@ export interface Session {
 
 const MAX_CODE_ATTEMPTS = 5
 
-export const hashToken = (token: string): string => hash('sha256', token, 'base64url')
+const hashToken = (token: string): string => hash('sha256', token, 'base64url')
 
 export const insertSession = async (
   database: Database,
@@ -26,14 +27,21 @@ export const insertSession = async (
     .execute()
 }
 
-export const findSession = (database: Database, token: string, now: Date): Promise<Session | undefined> =>
-  database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['tokenHash', 'userId', 'role'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', now)
-    .executeTakeFirst()
+const findSessionByHash = createBatchedLookup(
+  (database, tokenHashes) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['tokenHash', 'userId', 'role', 'expiresAt'])
+      .where('tokenHash', 'in', tokenHashes)
+      .execute(),
+  (session) => session.tokenHash,
+)
+
+export const findSession = async (database: Database, token: string, now: Date): Promise<Session | undefined> => {
+  const session = await findSessionByHash(database, hashToken(token))
+  return session && session.expiresAt > now ? session : undefined
+}
 
 export const revokeSession = async (database: Database, tokenHash: string): Promise<void> => {
   await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute()

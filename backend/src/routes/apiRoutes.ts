@@ -34,7 +34,7 @@ const createHandler = (services: Services, name: EndpointName): RequestHandler =
     const context: SessionContext = {
       ...services,
       language: getLanguage(request),
-      clientAddress: request.ip ?? '',
+      getClientAddress: () => request.ip ?? '',
       // Undefined for a guest call, whose controller's type has no session.
       session: response.locals.session,
     }

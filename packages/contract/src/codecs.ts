@@ -45,7 +45,7 @@ export const decodeCarCosts = (costs: CarCostsJson): CarCosts => ({
   roadsideAssistance: decodeMoney(costs.roadsideAssistanceOMR),
 })
 
-export const encodeCarCosts = (costs: CarCosts): CarCostsJson => ({
+const encodeCarCosts = (costs: CarCosts): CarCostsJson => ({
   priceOMR: encodeMoney(costs.price),
   registrationFeeOMR: encodeMoney(costs.registrationFee),
   deliveryFeeOMR: encodeMoney(costs.deliveryFee),

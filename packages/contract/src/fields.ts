@@ -47,7 +47,7 @@ const isBlank = (value: unknown): boolean => typeof value === 'string' && saniti
 
 /** Blank text becomes null, which clears a stored value. Undefined leaves it unchanged. */
 export const optional = <Schema extends z.ZodTypeAny>(schema: Schema): OptionalField<Schema> =>
-  z.preprocess((value) => (isBlank(value) ? null : value), schema.nullish())
+  z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).optional()
 
 export const money = (range: AmountRange): TextField =>
   z.string().transform((text, context) => {

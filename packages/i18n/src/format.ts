@@ -10,9 +10,9 @@ import {
   getMuscatTime,
   type IsoDate,
 } from '@qist/rules'
-import { format } from 'date-fns/format'
+import type { Month } from 'date-fns'
 import { ar } from 'date-fns/locale/ar'
-import { parseISO } from 'date-fns/parseISO'
+import { enUS } from 'date-fns/locale/en-US'
 
 import type { Language } from './translator'
 import { vocabulary } from './vocabulary'
@@ -42,8 +42,14 @@ const createFormatter = (language: Language): Formatter => {
   const t = vocabulary[language]
   const isArabic = language === 'ar'
   const isolate = (text: string): string => (isArabic ? isolateLeftToRight(text) : text)
-  const formatDate = (date: IsoDate): string =>
-    isArabic ? format(parseISO(date), 'd MMMM yyyy', { locale: ar }) : format(parseISO(date), 'd MMM yyyy')
+  const formatDate = (date: IsoDate): string => {
+    const [year, month, day] = date.split('-')
+    const monthIndex = (Number(month) - 1) as Month
+    const monthName = isArabic
+      ? ar.localize.month(monthIndex)
+      : enUS.localize.month(monthIndex, { width: 'abbreviated' })
+    return `${Number(day)} ${monthName} ${year}`
+  }
   const formatCarName = (car: CarName): string =>
     (isArabic ? [car.makeAr, car.modelAr] : [car.make, car.model]).filter(Boolean).join(' ')
   // Without a right-to-left mark, the year joins a Latin model name and is displayed before it.

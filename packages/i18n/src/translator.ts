@@ -28,15 +28,24 @@ export type Translator<Catalog extends Messages> = <Key extends keyof Catalog & 
 ) => string
 
 const PLURAL_RULES = { ar, en }
-const PLACEHOLDER = /%\{(\w+)\}/g
+const PLACEHOLDER = /%\{(\w+)\}/
 
 const createTranslator = (messages: Messages, language: Language): ((key: string, values?: Values) => string) => {
   const translations = Object.fromEntries(Object.entries(messages).map(([key, message]) => [key, message[language]]))
   const i18n = new I18n({ [language]: translations }, { locale: language })
   i18n.pluralization.register(language, (_, count) => [PLURAL_RULES[language](count)])
-  // The built-in interpolation runs once per placeholder, so it would expand a `%{name}` inside user text.
-  i18n.interpolate = (_, template, values) => template.replace(PLACEHOLDER, (_match, name: string) => `${values[name]}`)
-  return (key, values) => i18n.t(key, values)
+  // i18n-js only selects the template. Its interpolation would expand a `%{name}` inside user text.
+  i18n.interpolate = (_, template) => template
+  const segmentsByKey = new Map<string, string[]>()
+
+  return (key, values = {}) => {
+    const count = values.count === undefined ? undefined : Number(values.count)
+    const cacheKey = count === undefined ? key : `${key}.${PLURAL_RULES[language](count)}`
+    const segments = segmentsByKey.get(cacheKey) ?? i18n.t(key, { count }).split(PLACEHOLDER)
+    segmentsByKey.set(cacheKey, segments)
+    // Splitting on a capture group leaves the placeholder names at the odd indexes.
+    return segments.reduce((text, segment, index) => text + (index % 2 === 0 ? segment : values[segment]))
+  }
 }
 
 /** Returns one translator per language, so that no locale is global. */
