@@ -5,10 +5,13 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
 
+import manifest from '../../package.json' with { type: 'json' }
 import { listenOnLoopback } from '../server/network'
 import { createOutbox, type Outbox } from '../server/outbox'
 import { createTemporaryDatabase } from '../server/postgres'
-import { BLANK_SETTINGS, RELEASE_ENTRY, type ServerProcess, startServerProcess } from './serverProcess'
+import { BLANK_SETTINGS, type ServerProcess, startServerProcess } from './serverProcess'
+
+const RELEASE_NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1)
 
 /** An empty database, a photo directory and a local SMS gateway, for running the release build. */
 export interface Deployment {
@@ -40,7 +43,7 @@ export const createDeployment = async (): Promise<Deployment> => {
     settings,
     outbox,
     startBackend: async (overrides) => {
-      const backend = await startServerProcess([RELEASE_ENTRY], { ...settings, ...overrides })
+      const backend = await startServerProcess(RELEASE_NODE_ARGUMENTS, { ...settings, ...overrides })
       backends.push(backend)
       return backend
     },

@@ -9,8 +9,6 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>
 }
 
-export const RELEASE_ENTRY = 'backend/dist/index.js'
-
 /** Runs Node and resolves once it prints its address. Rejects with its output if it exits first. */
 export const startServerProcess = async (
   nodeArguments: string[],
@@ -18,7 +16,7 @@ export const startServerProcess = async (
 ): Promise<ServerProcess> => {
   const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   })
   const closed = once(child, 'close')
   let output = ''

@@ -37,7 +37,7 @@ const createCaller =
   (services: Services, { id, role }: UserRow): Caller =>
   (name, request) =>
     controllers[name](
-      { ...services, language: 'en', clientAddress: '', session: { userId: id, role, tokenHash: '' } },
+      { ...services, language: 'en', getClientAddress: () => '', session: { userId: id, role, tokenHash: '' } },
       parseRequest(endpoints[name].input, request),
     )
 
