@@ -55,6 +55,12 @@ for (const [typed, correction, expected] of [
   })
 }
 
+test('an amount with two readings says how it was read', async ({ app }) => {
+  await app.pressButton('car.calculate')
+  await app.fillField('Down payment', '2.000')
+  await expect(app.getByText('Read as 2 OMR and 0 baisa')).toBeVisible()
+})
+
 test('switching the unit keeps the exact amount', async ({ app }) => {
   await enterReferenceTerms(app)
   await app.getByRole('radio', '%').click()

@@ -29,6 +29,15 @@ test('the list, the details and the calculator work after two restarts without t
   await expect(app.getByTestId('headline-amount')).toHaveText('93.714')
 })
 
+test('photos show after a restart with the backend stopped', async ({ app, backend }) => {
+  const photo = app.getByTestId('car-card').locator('img')
+  await expect(photo).toHaveJSProperty('naturalWidth', 80)
+  await backend.stopServer()
+  await app.page.reload()
+  await expect(app.page.getByRole('status')).toContainText('Offline')
+  await expect(photo).toHaveJSProperty('naturalWidth', 80)
+})
+
 test('everything refreshes when the connection returns', async ({ app, backend, context }) => {
   await context.setOffline(true)
   await expect(app.page.getByRole('status')).toBeVisible()

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Modal, Pressable, ScrollView, View } from 'react-native'
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -17,10 +17,12 @@ interface SheetProps {
   onClose: () => void
   children: ReactNode
   footer?: ReactNode
+  /** A tap on the backdrop then closes only the keyboard. */
+  hasUnsavedChanges?: boolean
 }
 
 /** A modal bottom sheet. It is open while mounted. */
-export const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
+export const Sheet = ({ title, onClose, children, footer, hasUnsavedChanges }: SheetProps) => {
   const t = useTranslator(commonMessages)
   const insets = useSafeAreaInsets()
   return (
@@ -39,7 +41,7 @@ export const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
             tabIndex={-1}
             className="grow"
             style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT }}
-            onPress={onClose}
+            onPress={hasUnsavedChanges ? Keyboard.dismiss : onClose}
           />
           <PageColumn className="shrink rounded-t-card bg-surface" style={{ paddingBottom: insets.bottom }}>
             <View className="min-h-14 flex-row items-center border-b border-line ps-4 pe-1">

@@ -57,6 +57,9 @@ export const startTestBackend = async ({ hasPricing = true, ...serverOptions } =
     await factory.savePricing()
   }
 
+  let serverStopped
+  const stopServer = () => (serverStopped ??= server.stop())
+
   return {
     ...factory,
     url: server.url,
@@ -70,8 +73,9 @@ export const startTestBackend = async ({ hasPricing = true, ...serverOptions } =
       fixedTime = time
     },
     extendSessions: () => runQuery(database.url, `update sessions set expires_at = '2200-01-01'`),
+    stopServer,
     stop: async () => {
-      await server.stop()
+      await stopServer()
       await database.drop()
       await rm(photoDirectory, { recursive: true })
     },

@@ -6,19 +6,26 @@ import { useServices } from '@/services/appServices'
 
 interface CarPhotoProps {
   url: string | null
+  /** A cached small version, shown until `url` has loaded. */
+  placeholderUrl?: string | null
   /** Sets the size and the corners. */
   className: string
 }
 
 /** The icon shows until the photo covers it. */
-export const CarPhoto = ({ url, className }: CarPhotoProps) => {
+export const CarPhoto = ({ url, placeholderUrl, className }: CarPhotoProps) => {
   const { api } = useServices()
   return (
-    <View className={`pointer-events-none items-center justify-center overflow-hidden bg-photo ${className}`}>
+    <View
+      aria-hidden
+      className={`pointer-events-none items-center justify-center overflow-hidden bg-photo ${className}`}
+    >
       <Icon name="directions-car" size={28} />
       {url !== null && (
         <Image
           source={api.resolvePhotoUrl(url)}
+          placeholder={placeholderUrl ? { uri: api.resolvePhotoUrl(placeholderUrl) } : undefined}
+          placeholderContentFit="cover"
           recyclingKey={url}
           cachePolicy="memory-disk"
           accessibilityLabel=""

@@ -1,3 +1,4 @@
+import type { Car } from '@qist/contract'
 import { useEffect, useState } from 'react'
 import { Pressable, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -12,7 +13,7 @@ const SWIPE_ACTIVATION_PIXELS = 12
 // A flick counts as the distance that it would travel in this time.
 const FLICK_SECONDS = 0.2
 
-export const PhotoCarousel = ({ photoUrls }: { photoUrls: string[] }) => {
+export const PhotoCarousel = ({ car: { photoUrls, thumbnailUrl } }: { car: Car }) => {
   const t = useTranslator(carMessages)
   const forwardSign = useDirection() === 'rtl' ? 1 : -1
   const [selectedIndex, setSelectedIndex] = useState(0)
@@ -51,7 +52,12 @@ export const PhotoCarousel = ({ photoUrls }: { photoUrls: string[] }) => {
       >
         <Animated.View style={[{ flex: 1, flexDirection: 'row' }, stripStyle]}>
           {photoUrls.map((url, photoIndex) => (
-            <CarPhoto key={photoIndex} url={photoIndex <= index + 1 ? url : null} className="h-full w-full" />
+            <CarPhoto
+              key={photoIndex}
+              url={photoIndex <= index + 1 ? url : null}
+              placeholderUrl={photoIndex === 0 ? thumbnailUrl : null}
+              className="h-full w-full"
+            />
           ))}
         </Animated.View>
         {photoUrls.length > 1 && (

@@ -17,6 +17,7 @@ import { carMessages } from '@/lang/carMessages'
 import { useTranslator } from '@/lang/language'
 import { CarNameFields, SpecChoiceField, YearRangeFields } from '@/screens/shared/CriteriaFields'
 import { SubmitButton } from '@/screens/shared/SubmitButton'
+import { UnsavedChangesGuard } from '@/screens/shared/UnsavedChangesGuard'
 import { accountApi, SMALLEST_PAGE } from '@/store/accountApi'
 import { publicApi } from '@/store/publicApi'
 
@@ -46,6 +47,7 @@ interface AlertFormProps {
   /** Set when editing. */
   alertId?: string
   initialCriteria?: CriteriaInput
+  /** Set when the form has a screen of its own, which it closes. */
   onSaved?: () => void
 }
 
@@ -89,6 +91,7 @@ export const AlertForm = ({ title, alertId, initialCriteria = {}, onSaved }: Ale
         <LiveMatchCount />
       </FormProvider>
       <SubmitButton form={form} label={t('saveAlert')} />
+      {onSaved && <UnsavedChangesGuard isActive={form.hasUnsavedChanges} />}
     </Card>
   )
 }

@@ -61,7 +61,7 @@ export const CarDetailsScreen = ({ route }: ScreenProps<'CarDetails'>) => {
       <QueryView query={carQuery} notFound={<UnpublishedCarView car={carQuery.currentData} />}>
         {(car) => (
           <ScrollBody
-            hero={<PhotoCarousel photoUrls={car.photoUrls} />}
+            hero={<PhotoCarousel car={car} />}
             footer={
               car.status === 'available' ? (
                 <PurchaseButtons car={car} pricing={pricing} />

@@ -51,7 +51,7 @@ export const FilterSheet = ({ group, onClose }: { group: FilterGroup; onClose: (
     </Columns>
   )
   return (
-    <Sheet title={t(group)} onClose={onClose} footer={footer}>
+    <Sheet title={t(group)} onClose={onClose} hasUnsavedChanges={form.hasUnsavedChanges} footer={footer}>
       <FormProvider {...form}>
         {isInGroup('make', group) && <CarNameFields />}
         {isInGroup('yearFrom', group) && <YearRangeFields />}

@@ -1,4 +1,6 @@
+import type { Review } from '@qist/contract'
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { Card } from '@/components/Card'
@@ -7,11 +9,14 @@ import { PagedList } from '@/components/PagedList'
 import { ReviewCard } from '@/components/ReviewCard'
 import { Stars } from '@/components/Stars'
 import { Text } from '@/components/Text'
+import { commonMessages } from '@/lang/commonMessages'
 import { useTranslator } from '@/lang/language'
 import { reviewMessages } from '@/lang/reviewMessages'
-import { OwnReview } from '@/screens/reviews/OwnReview'
+import { ReviewForm } from '@/screens/reviews/ReviewForm'
+import { ConfirmButton } from '@/screens/shared/ConfirmSheet'
 import { Screen } from '@/screens/shared/Screen'
 import { ConnectNotice, OnlineButton } from '@/screens/shared/SubmitButton'
+import { accountApi } from '@/store/accountApi'
 import { useAppSelector } from '@/store/hooks'
 import { publicApi } from '@/store/publicApi'
 import { selectIsSignedIn } from '@/store/sessionSlice'
@@ -33,11 +38,27 @@ const AverageRating = ({ average, count }: { average: number; count: number }) =
 const SignInToReview = () => {
   const t = useTranslator(reviewMessages)
   const navigation = useNavigation()
+  return <OnlineButton variant="secondary" label={t('signInToWrite')} onPress={() => navigation.navigate('SignIn')} />
+}
+
+const OwnReview = ({ review, onEdit }: { review: Review | null; onEdit: () => void }) => {
+  const t = useTranslator(reviewMessages)
+  const tCommon = useTranslator(commonMessages)
+  const [deleteReview] = accountApi.useDeleteMyReviewMutation()
+  if (!review) {
+    return <OnlineButton label={t('write')} onPress={onEdit} />
+  }
   return (
-    <>
-      <ConnectNotice />
-      <OnlineButton variant="secondary" label={t('signInToWrite')} onPress={() => navigation.navigate('SignIn')} />
-    </>
+    <ReviewCard review={review} title={t('yourReview')}>
+      <OnlineButton variant="link" label={tCommon('edit')} onPress={onEdit} />
+      <ConfirmButton
+        isDestructive
+        label={t('deleteReview')}
+        message={t('deleteBody')}
+        onConfirm={() => deleteReview({})}
+        renderTrigger={(openSheet) => <OnlineButton variant="link" label={tCommon('delete')} onPress={openSheet} />}
+      />
+    </ReviewCard>
   )
 }
 
@@ -45,11 +66,23 @@ export const ReviewsScreen = () => {
   const t = useTranslator(reviewMessages)
   const isSignedIn = useAppSelector(selectIsSignedIn)
   const reviewsQuery = publicApi.useListReviewsInfiniteQuery({})
+  const ownReview = accountApi.useGetMyReviewQuery({}, { skip: !isSignedIn }).currentData?.review
+  const [isEditing, setEditing] = useState(false)
+
+  if (isEditing && ownReview !== undefined) {
+    return (
+      <Screen title={t('title')}>
+        <ReviewForm review={ownReview} onClose={() => setEditing(false)} />
+      </Screen>
+    )
+  }
   const summary = reviewsQuery.currentData?.pages[0]
   const header = summary && (
     <>
       {summary.average !== null && <AverageRating average={summary.average} count={summary.count} />}
-      {isSignedIn ? <OwnReview /> : <SignInToReview />}
+      <ConnectNotice />
+      {!isSignedIn && <SignInToReview />}
+      {ownReview !== undefined && <OwnReview review={ownReview} onEdit={() => setEditing(true)} />}
     </>
   )
   return (

@@ -77,6 +77,7 @@ export const PaymentSheet = ({ contract, onClose }: { contract: ContractDetail; 
     <Sheet
       title={t('recordPayment')}
       onClose={onClose}
+      hasUnsavedChanges={form.hasUnsavedChanges}
       footer={<SubmitButton form={form} label={t('confirmPayment')} />}
     >
       <FormInput as={MoneyField} control={control} name="amountOMR" label={t('amount')} isEmphasized />

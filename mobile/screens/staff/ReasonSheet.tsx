@@ -29,7 +29,12 @@ export const ReasonSheet = ({ label, children, onSubmit, onClose }: ReasonSheetP
     onSubmit: ({ reason }) => onSubmit(reason).then(onClose),
   })
   return (
-    <Sheet title={label} onClose={onClose} footer={<SubmitButton form={form} variant="danger" label={label} />}>
+    <Sheet
+      title={label}
+      onClose={onClose}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      footer={<SubmitButton form={form} variant="danger" label={label} />}
+    >
       {children}
       <FormInput multiline control={form.control} name="reason" label={tApplication('reason')} hint={t('reasonHint')} />
     </Sheet>

@@ -90,7 +90,7 @@ export const endpoints = {
   markNotificationsRead: defineCustomerCall(
     'POST',
     '/notifications/read',
-    z.object({ ids: fields.list(fields.id, 1000).optional() }),
+    z.object({ ids: fields.createListField(fields.id, 1000).optional() }),
     unreadCount,
   ),
   getPricing: defineGuestCall('GET', '/pricing', empty, pricingSettingsSchema),
@@ -130,7 +130,7 @@ export const endpoints = {
   addFavorites: defineCustomerCall(
     'POST',
     '/favorites',
-    z.object({ carIds: fields.list(fields.id, LIMITS.favoritesPerUser) }),
+    z.object({ carIds: fields.createListField(fields.id, LIMITS.favoritesPerUser) }),
     favoritePage,
   ),
   removeFavorite: defineCustomerCall('DELETE', '/favorites/:id', byId, favoritePage),
@@ -164,7 +164,7 @@ export const endpoints = {
   listStaffCars: defineStaffCall(
     'GET',
     '/staff/cars',
-    searchQuery.extend({ status: fields.optional(z.enum(CAR_STATUSES)) }),
+    searchQuery.extend({ status: fields.makeOptional(z.enum(CAR_STATUSES)) }),
     carPage,
   ),
   getStaffCar: defineStaffCall('GET', '/staff/cars/:id', byId, carSchema),
@@ -177,7 +177,7 @@ export const endpoints = {
   listStaffApplications: defineStaffCall(
     'GET',
     '/staff/applications',
-    searchQuery.extend({ status: fields.optional(z.enum(['open', ...APPLICATION_STATUSES])) }),
+    searchQuery.extend({ status: fields.makeOptional(z.enum(['open', ...APPLICATION_STATUSES])) }),
     createPageSchema(staffApplicationSchema),
   ),
   getStaffApplication: defineStaffCall('GET', '/staff/applications/:id', byId, staffApplicationSchema),
@@ -201,7 +201,7 @@ export const endpoints = {
   listStaffContracts: defineStaffCall(
     'GET',
     '/staff/contracts',
-    pageQuerySchema.extend({ filter: fields.optional(z.literal('overdue')) }),
+    pageQuerySchema.extend({ filter: fields.makeOptional(z.literal('overdue')) }),
     contractPage,
   ),
   getStaffContract: defineStaffCall('GET', '/staff/contracts/:id', byId, contractDetailSchema),

@@ -46,10 +46,10 @@ const createParsedField = (parse: (text: string) => string | null | undefined, c
 const isBlank = (value: unknown): boolean => typeof value === 'string' && sanitizeText(value) === ''
 
 /** Blank text becomes null, which clears a stored value. Undefined leaves it unchanged. */
-export const optional = <Schema extends z.ZodTypeAny>(schema: Schema): OptionalField<Schema> =>
+export const makeOptional = <Schema extends z.ZodTypeAny>(schema: Schema): OptionalField<Schema> =>
   z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).optional()
 
-export const money = (range: AmountRange): TextField =>
+export const createMoneyField = (range: AmountRange): TextField =>
   z.string().transform((text, context) => {
     const amount = parseMoney(text)
     if (amount === null) {
@@ -67,7 +67,7 @@ export const money = (range: AmountRange): TextField =>
       : addFieldError(context, `too_high:${formatAmount(range.max)}`)
   })
 
-export const percent = (max: BasisPoints): TextField =>
+export const createPercentField = (max: BasisPoints): TextField =>
   z.string().transform((text, context) => {
     const value = parsePercent(text)
     if (value === null) {
@@ -76,7 +76,7 @@ export const percent = (max: BasisPoints): TextField =>
     return value > max ? addFieldError(context, `too_high:${formatPercentNumber(max)}`) : encodePercent(value)
   })
 
-export const integer = (min: number, max: number): z.ZodType<number, z.ZodTypeDef, number | string> =>
+export const createIntegerField = (min: number, max: number): z.ZodType<number, z.ZodTypeDef, number | string> =>
   z.union([z.string(), z.number()], { message: 'invalid_integer' }).transform((input, context) => {
     const value = parseInteger(String(input))
     if (value === null) {
@@ -97,21 +97,21 @@ const createTextField = (sanitize: (text: string) => string, maxLength: number):
     return [...text].length > maxLength ? addFieldError(context, `too_long:${maxLength}`) : text
   })
 
-export const line = (maxLength: number): TextField => createTextField(sanitizeLine, maxLength)
+export const createLineField = (maxLength: number): TextField => createTextField(sanitizeLine, maxLength)
 
-export const paragraph = (maxLength: number): TextField => createTextField(sanitizeText, maxLength)
+export const createParagraphField = (maxLength: number): TextField => createTextField(sanitizeText, maxLength)
 
-export const list = <Item extends z.ZodTypeAny>(item: Item, maxLength: number): z.ZodArray<Item> =>
+export const createListField = <Item extends z.ZodTypeAny>(item: Item, maxLength: number): z.ZodArray<Item> =>
   z.array(item).max(maxLength, `too_many:${maxLength}`)
 
 export const id = z.string().regex(/^[1-9]\d{0,14}$/)
-export const fullName = line(100)
-export const searchText = optional(line(100))
-export const carName = line(40).refine((name) => foldName(name) !== '', 'invalid')
-export const reason = paragraph(500)
-export const price = money({ min: 1, max: LIMITS.price })
-export const fee = money({ min: 0, max: LIMITS.fee })
-export const year = integer(LIMITS.minYear, LIMITS.maxYear)
+export const fullName = createLineField(100)
+export const searchText = makeOptional(createLineField(100))
+export const carName = createLineField(40).refine((name) => foldName(name) !== '', 'invalid')
+export const reason = createParagraphField(500)
+export const price = createMoneyField({ min: 1, max: LIMITS.price })
+export const fee = createMoneyField({ min: 0, max: LIMITS.fee })
+export const year = createIntegerField(LIMITS.minYear, LIMITS.maxYear)
 export const date = createParsedField(parseDate, 'invalid_date')
 export const phone = createParsedField(parsePhone, 'invalid_phone')
 export const businessPhone = createParsedField(parseBusinessPhone, 'invalid_business_phone')

@@ -41,7 +41,7 @@ export const isolateLeftToRight = (text: string): string => `\u2066${text}\u2069
 const createFormatter = (language: Language): Formatter => {
   const t = vocabulary[language]
   const isArabic = language === 'ar'
-  const isolate = (text: string): string => (isArabic ? isolateLeftToRight(text) : text)
+  const isolateText = (text: string): string => (isArabic ? isolateLeftToRight(text) : text)
   const formatDate = (date: IsoDate): string => {
     const [year, month, day] = date.split('-')
     const monthIndex = (Number(month) - 1) as Month
@@ -58,10 +58,10 @@ const createFormatter = (language: Language): Formatter => {
   return {
     formatMoney: (amount) =>
       t('money', { amount: formatAmount(typeof amount === 'string' ? decodeMoney(amount) : amount) }),
-    formatPercent: (percent) => isolate(`${formatPercentNumber(percent)}%`),
+    formatPercent: (percent) => isolateText(`${formatPercentNumber(percent)}%`),
     formatMonths: (count) => t('months', { count }),
     formatMileage: (kilometers) => t('kilometers', { distance: formatInteger(kilometers) }),
-    formatPhone: (phone) => isolate(`+968\u00a0${phone.slice(0, 4)}\u00a0${phone.slice(4)}`),
+    formatPhone: (phone) => isolateText(`+968\u00a0${phone.slice(0, 4)}\u00a0${phone.slice(4)}`),
     formatDate,
     formatDateTime: (timestamp) =>
       `${formatDate(getMuscatDate(new Date(timestamp)))} · ${getMuscatTime(new Date(timestamp))}`,

@@ -44,11 +44,11 @@ export const findLeastDownPayment = (
   terms: Omit<FinancingTerms, 'downPayment'>,
   budget: Baisa,
 ): Financing | null => {
-  const calculateAt = (downPayment: Baisa): Financing =>
+  const calculateForDownPayment = (downPayment: Baisa): Financing =>
     calculateFinancing(carTotal, pricing, { ...terms, downPayment })
   const range = getDownPaymentRange(carTotal, pricing, terms.method)
-  const downPayment = findLowerBound(range, (amount) => calculateAt(amount).monthly <= budget)
-  return downPayment <= range.max ? calculateAt(downPayment) : null
+  const downPayment = findLowerBound(range, (amount) => calculateForDownPayment(amount).monthly <= budget)
+  return downPayment <= range.max ? calculateForDownPayment(downPayment) : null
 }
 
 /** Returns the car totals whose card figure is within `budget`, so that SQL filters without repeating the formula. */

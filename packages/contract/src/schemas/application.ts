@@ -74,7 +74,7 @@ export const applicantSchema = z.object({
 
 export type Applicant = z.output<typeof applicantSchema>
 
-const displayedAmount = fields.money({ min: 0, max: LIMITS.total })
+const displayedAmount = fields.createMoneyField({ min: 0, max: LIMITS.total })
 
 const applicationBaseSchema = applicantSchema.extend({
   carId: fields.id,
@@ -91,15 +91,18 @@ export const applicationInputSchema = z.discriminatedUnion('method', [
   applicationBaseSchema.extend({
     method: financingMethodSchema,
     downPaymentOMR: displayedAmount,
-    months: fields.integer(1, LIMITS.months),
+    months: fields.createIntegerField(1, LIMITS.months),
     monthlyOMR: displayedAmount,
   }),
 ])
 
 export type ApplicationInput = z.output<typeof applicationInputSchema>
 
-export const staffNoteSchema = z.object({ id: fields.id, staffNote: fields.optional(fields.paragraph(2000)) })
+export const staffNoteSchema = z.object({
+  id: fields.id,
+  staffNote: fields.makeOptional(fields.createParagraphField(2000)),
+})
 
 export const statusChangeSchema = staffNoteSchema
-  .extend({ status: z.enum(APPLICATION_STATUSES), reason: fields.optional(fields.reason) })
+  .extend({ status: z.enum(APPLICATION_STATUSES), reason: fields.makeOptional(fields.reason) })
   .refine(({ status, reason }) => status !== 'cancelled' || Boolean(reason), { path: ['reason'], message: 'required' })

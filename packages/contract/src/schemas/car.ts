@@ -53,12 +53,12 @@ export const catalogMakeSchema = catalogNameSchema.extend({ models: z.array(cata
 
 /** The fields that an alert shares with the car list. */
 export const criteriaFields = {
-  make: fields.optional(fields.carName),
-  model: fields.optional(fields.carName),
-  yearFrom: fields.optional(fields.year),
-  yearTo: fields.optional(fields.year),
-  maxPriceOMR: fields.optional(fields.price),
-  fuel: fields.optional(z.enum(FUELS)),
+  make: fields.makeOptional(fields.carName),
+  model: fields.makeOptional(fields.carName),
+  yearFrom: fields.makeOptional(fields.year),
+  yearTo: fields.makeOptional(fields.year),
+  maxPriceOMR: fields.makeOptional(fields.price),
+  fuel: fields.makeOptional(z.enum(FUELS)),
 }
 
 export type CriteriaInput = z.output<z.ZodObject<typeof criteriaFields>>
@@ -73,10 +73,10 @@ export const carQuerySchema = pageQuerySchema
   .extend({
     q: fields.searchText,
     ...criteriaFields,
-    minPriceOMR: fields.optional(fields.money({ min: 0, max: LIMITS.price })),
-    maxMonthlyOMR: fields.optional(fields.price),
-    transmission: fields.optional(z.enum(TRANSMISSIONS)),
-    sort: fields.optional(z.enum(CAR_SORTS)),
+    minPriceOMR: fields.makeOptional(fields.createMoneyField({ min: 0, max: LIMITS.price })),
+    maxMonthlyOMR: fields.makeOptional(fields.price),
+    transmission: fields.makeOptional(z.enum(TRANSMISSIONS)),
+    sort: fields.makeOptional(z.enum(CAR_SORTS)),
   })
   .superRefine((query, context) => {
     checkYearOrder(query, context)
@@ -91,19 +91,19 @@ const carFieldsSchema = z.object({
   make: fields.carName,
   model: fields.carName,
   /** Used only when `make` is new to the catalog. */
-  makeAr: fields.optional(fields.carName),
+  makeAr: fields.makeOptional(fields.carName),
   /** Used only when `model` is new to the catalog. */
-  modelAr: fields.optional(fields.carName),
+  modelAr: fields.makeOptional(fields.carName),
   year: fields.year,
-  mileageKm: fields.integer(0, LIMITS.mileageKm),
+  mileageKm: fields.createIntegerField(0, LIMITS.mileageKm),
   fuel: z.enum(FUELS),
   transmission: z.enum(TRANSMISSIONS),
-  color: fields.line(40),
+  color: fields.createLineField(40),
   priceOMR: fields.price,
   registrationFeeOMR: fields.fee,
   deliveryFeeOMR: fields.fee,
   roadsideAssistanceOMR: fields.fee,
-  photoUrls: fields.list(fields.line(200), LIMITS.photosPerCar).default([]),
+  photoUrls: fields.createListField(fields.createLineField(200), LIMITS.photosPerCar).default([]),
   status: z.enum(CAR_STATUSES).default('draft'),
 })
 

@@ -72,9 +72,9 @@ export const contractInputSchema = z.object({ applicationId: fields.id, startDat
 
 export const paymentInputSchema = z.object({
   id: fields.id,
-  amountOMR: fields.money({ min: 1, max: LIMITS.total }),
-  receivedOn: fields.optional(fields.date),
-  reference: fields.optional(fields.line(100)),
+  amountOMR: fields.createMoneyField({ min: 1, max: LIMITS.total }),
+  receivedOn: fields.makeOptional(fields.date),
+  reference: fields.makeOptional(fields.createLineField(100)),
 })
 
 export const reversalInputSchema = z.object({ id: fields.id, reason: fields.reason })

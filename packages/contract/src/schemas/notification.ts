@@ -30,11 +30,11 @@ export const TOGGLE_BY_NOTIFICATION_TYPE: Record<NotificationType, UserToggle> =
   car_alert: 'notifyCarAlerts',
 }
 
-const offerTitle = fields.line(100)
-const offerBody = fields.paragraph(500)
+const offerTitle = fields.createLineField(100)
+const offerBody = fields.createParagraphField(500)
 
 export const offerInputSchema = z.object({
   title: z.object({ ar: offerTitle, en: offerTitle }),
   body: z.object({ ar: offerBody, en: offerBody }),
-  carId: fields.optional(fields.id),
+  carId: fields.makeOptional(fields.id),
 })

@@ -7,8 +7,8 @@ export const DEFAULT_PAGE_SIZE = 20
 
 export const pageQuerySchema = z.object({
   /** The last item's id, followed by its sort value in a sorted list. Opaque to clients. */
-  cursor: fields.optional(z.string().regex(/^\d{1,15}(_1?\d{1,9})?$/)),
-  limit: fields.optional(fields.integer(1, LIMITS.pageSize)),
+  cursor: fields.makeOptional(z.string().regex(/^\d{1,15}(_1?\d{1,9})?$/)),
+  limit: fields.makeOptional(fields.createIntegerField(1, LIMITS.pageSize)),
 })
 
 export type PageQuery = z.output<typeof pageQuerySchema>

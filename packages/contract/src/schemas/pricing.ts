@@ -24,21 +24,21 @@ export type PricingSettings = z.infer<typeof pricingSettingsSchema>
 export const PRICING_DEFAULTS = { minDownPct: '20', leaseMinDownPct: '10', minMonths: 12, maxMonths: 84 }
 
 const period = fields
-  .integer(PERIOD_STEP_MONTHS, LIMITS.months)
+  .createIntegerField(PERIOD_STEP_MONTHS, LIMITS.months)
   .refine((months) => months % PERIOD_STEP_MONTHS === 0, `not_multiple:${PERIOD_STEP_MONTHS}`)
 
-const paymentInstructions = fields.optional(fields.paragraph(1000)).default(null)
+const paymentInstructions = fields.makeOptional(fields.createParagraphField(1000)).default(null)
 
 export const pricingInputSchema = z
   .object({
-    cashDiscountPct: fields.percent(LIMITS.cashDiscount),
-    installmentProfitRatePct: fields.percent(LIMITS.profitRate),
-    leaseProfitRatePct: fields.percent(LIMITS.profitRate),
-    minDownPct: fields.percent(LIMITS.minDownPercent).default(PRICING_DEFAULTS.minDownPct),
-    leaseMinDownPct: fields.percent(LIMITS.minDownPercent).default(PRICING_DEFAULTS.leaseMinDownPct),
+    cashDiscountPct: fields.createPercentField(LIMITS.cashDiscount),
+    installmentProfitRatePct: fields.createPercentField(LIMITS.profitRate),
+    leaseProfitRatePct: fields.createPercentField(LIMITS.profitRate),
+    minDownPct: fields.createPercentField(LIMITS.minDownPercent).default(PRICING_DEFAULTS.minDownPct),
+    leaseMinDownPct: fields.createPercentField(LIMITS.minDownPercent).default(PRICING_DEFAULTS.leaseMinDownPct),
     minMonths: period.default(PRICING_DEFAULTS.minMonths),
     maxMonths: period.default(PRICING_DEFAULTS.maxMonths),
-    contactPhone: fields.optional(fields.businessPhone).default(null),
+    contactPhone: fields.makeOptional(fields.businessPhone).default(null),
     paymentInstructionsAr: paymentInstructions,
     paymentInstructionsEn: paymentInstructions,
   })

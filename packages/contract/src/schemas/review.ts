@@ -20,6 +20,6 @@ export const reviewSchema = z
 export type Review = z.infer<typeof reviewSchema>
 
 export const reviewInputSchema = z.object({
-  rating: fields.integer(1, 5),
-  text: fields.optional(fields.paragraph(LIMITS.reviewLength)),
+  rating: fields.createIntegerField(1, 5),
+  text: fields.makeOptional(fields.createParagraphField(LIMITS.reviewLength)),
 })

@@ -34,14 +34,14 @@ export type User = z.infer<typeof userSchema>
 export type UserToggle = keyof z.infer<typeof togglesSchema>
 
 export const profileSchema = z.object({
-  fullName: fields.optional(fields.fullName),
-  phone: fields.optional(fields.phone),
+  fullName: fields.makeOptional(fields.fullName),
+  phone: fields.makeOptional(fields.phone),
 })
 
 export const userChangesSchema = profileSchema.merge(togglesSchema.partial()).extend({
-  nationalId: fields.optional(fields.nationalId),
+  nationalId: fields.makeOptional(fields.nationalId),
   language: z.enum(LANGUAGES).optional(),
-  pushId: fields.optional(fields.line(500)),
+  pushId: fields.makeOptional(fields.createLineField(500)),
 })
 
 export const codeRequestSchema = z.object({ to: fields.recipient })
