@@ -41,6 +41,24 @@ test('scrolling loads further pages', async ({ app, backend }) => {
   expect(await app.getByTestId('car-card').count()).toBeLessThan(20)
 })
 
+test('returning from a car keeps the scroll position and mounts no extra cards', async ({ app, backend }) => {
+  await Promise.all(createArray(45, (index) => backend.createCar({ mileageKm: index })))
+  await app.page.goto('/')
+  await app.getByTestId('car-card').first().hover()
+  await app.page.mouse.wheel(0, 2000)
+  const getCardText = () =>
+    app.page.evaluate(() => document.elementFromPoint(150, 400).closest('[data-testid=car-card]')?.textContent)
+  await expect(app.getByRole('button', 'Filters')).not.toBeInViewport()
+  await expect.poll(getCardText).toContain('Toyota')
+  const cardText = await getCardText()
+  await app.page.mouse.click(150, 400)
+  await app.pressButton('Calculate')
+  await app.pressButton('Back')
+  await app.pressButton('Back')
+  await expect.poll(getCardText).toBe(cardText)
+  expect(await app.page.getByTestId('car-card').count()).toBeLessThan(20)
+})
+
 for (const locale of LANGUAGES) {
   test.describe(locale, () => {
     test.use({ locale })

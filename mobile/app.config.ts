@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: ACCENT_COLOR },
   },
   web: { output: 'single', favicon: './assets/mark.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-font',
     'expo-image',

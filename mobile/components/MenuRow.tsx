@@ -15,14 +15,7 @@ interface MenuRowProps {
 }
 
 /** A row of a flush card. The negative margin hides the first row's top border. */
-export const MenuRow = ({
-  icon,
-  label,
-  onPress,
-  isDestructive,
-  isExpanded,
-  accessory = <Icon name="chevron-right" size={24} />,
-}: MenuRowProps) => (
+export const MenuRow = ({ icon, label, onPress, isDestructive, isExpanded, accessory }: MenuRowProps) => (
   <Pressable
     role="button"
     aria-expanded={isExpanded}
@@ -33,7 +26,7 @@ export const MenuRow = ({
     <Text tone={isDestructive ? 'danger' : 'ink'} className="flex-1">
       {label}
     </Text>
-    {accessory}
+    {accessory === undefined ? <Icon name="chevron-right" size={24} /> : accessory}
   </Pressable>
 )
 

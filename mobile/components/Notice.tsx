@@ -13,10 +13,10 @@ interface NoticeProps {
   children?: ReactNode
 }
 
-export const Notice = ({ tone, message, icon = tone === 'danger' ? 'error' : 'info', children }: NoticeProps) => (
+export const Notice = ({ tone, message, icon, children }: NoticeProps) => (
   <View className={`gap-2 rounded-field p-3 ${BACKGROUND_TONES[tone]}`}>
     <View role={tone === 'danger' ? 'alert' : undefined} className="flex-row gap-2">
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon ?? (tone === 'danger' ? 'error' : 'info')} tone={tone} />
       <Text variant="label" tone={tone} className="flex-1">
         {message}
       </Text>

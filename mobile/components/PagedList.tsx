@@ -1,7 +1,8 @@
 import type { Page } from '@qist/contract'
+import { useIsFocused } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react'
-import { View } from 'react-native'
+import { Activity, type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react'
+import { Platform, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { PageColumn, useBottomInset } from '@/components/PageColumn'
@@ -26,6 +27,15 @@ interface PagedListProps<Item> {
 // New items belong at the top, where FlashList would otherwise scroll them out of view.
 const UNANCHORED = { disabled: true }
 
+/**
+ * In a browser, a covered screen has `display: none`. FlashList would measure every row as zero high,
+ * then mount them all and load every page. A hidden Activity stops it from measuring.
+ */
+const ActiveWhileDisplayed = ({ children }: { children: ReactNode }) => {
+  const isDisplayed = useIsFocused() || Platform.OS !== 'web'
+  return <Activity mode={isDisplayed ? 'visible' : 'hidden'}>{children}</Activity>
+}
+
 export const PagedList = <Item extends { id: string }>({
   query,
   renderItem,
@@ -48,24 +58,26 @@ export const PagedList = <Item extends { id: string }>({
   }, [requestKey])
 
   return (
-    <FlashList
-      ref={listRef}
-      {...pullToRefresh}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <PageColumn className="px-4 pb-3">{renderItem(item)}</PageColumn>}
-      ListHeaderComponent={<PageColumn className={`gap-3 px-4 pt-4 ${header ? 'pb-3' : ''}`}>{header}</PageColumn>}
-      ListEmptyComponent={currentData ? emptyState : <QueryStatus query={query} />}
-      ListFooterComponent={
-        <View style={{ paddingBottom: bottomInset }}>
-          {hasNextPage && items.length > 0 && <NextPageStatus query={query} />}
-        </View>
-      }
-      onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
-    />
+    <ActiveWhileDisplayed>
+      <FlashList
+        ref={listRef}
+        {...pullToRefresh}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <PageColumn className="px-4 pb-3">{renderItem(item)}</PageColumn>}
+        ListHeaderComponent={<PageColumn className={`gap-3 px-4 pt-4 ${header ? 'pb-3' : ''}`}>{header}</PageColumn>}
+        ListEmptyComponent={currentData ? emptyState : <QueryStatus query={query} />}
+        ListFooterComponent={
+          <View style={{ paddingBottom: bottomInset }}>
+            {hasNextPage && items.length > 0 && <NextPageStatus query={query} />}
+          </View>
+        }
+        onEndReached={() => hasNextPage && !isFetching && !error && query.fetchNextPage()}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+      />
+    </ActiveWhileDisplayed>
   )
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Text } from '@/components/Text'
@@ -10,7 +11,7 @@ export interface ValueRowProps {
   dotClassName?: string
 }
 
-export const ValueRow = ({ label, value, emphasis, dotClassName }: ValueRowProps) => {
+export const ValueRow = memo(({ label, value, emphasis, dotClassName }: ValueRowProps) => {
   const variant = emphasis === 'heading' ? 'heading' : 'body'
   const weight = emphasis && 'semibold'
   return (
@@ -24,7 +25,7 @@ export const ValueRow = ({ label, value, emphasis, dotClassName }: ValueRowProps
       </Text>
     </View>
   )
-}
+})
 
 export const ValueRows = ({ rows }: { rows: ValueRowProps[] }) => (
   <View className="gap-1.5">

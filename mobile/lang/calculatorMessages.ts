@@ -76,6 +76,7 @@ export const calculatorMessages = defineMessages({
     ar: 'نملك السيارة ونؤجّرها لك، وتنتقل ملكيتها إليك بعد الأجرة الأخيرة بلا دفعة ختامية.\nالربح ضمن الأجرة ثابت، لا يتغيّر بالتأخّر في السداد أو بتعجيله.\nالأجرة المتأخرة تُسجَّل متأخرة فقط، ولا تُضاف أي غرامة.',
   },
   share: { en: 'Share these terms', ar: 'مشاركة هذه الشروط' },
+  linkCopied: { en: 'Link copied', ar: 'تم نسخ الرابط' },
   footerMonthly: { en: 'a month for %{period}', ar: 'شهريًا لمدة %{period}' },
   footerCash: { en: 'in one payment', ar: 'دفعة واحدة' },
   applyWithTerms: { en: 'Apply with these terms', ar: 'قدّم طلبك بهذه الشروط' },

@@ -10,7 +10,9 @@ jest.mock(
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 
 // createURL reads the scheme from the native build's manifest.
-jest.mock('expo-linking', () => ({ createURL: (path) => `qist:/${path}` }))
+jest.mock('expo-linking', () => ({
+  createURL: (path, options) => `qist://${path}${options ? `?${new URLSearchParams(options.queryParams)}` : ''}`,
+}))
 
 configure({ asyncUtilTimeout: 5000 })
 

@@ -1,12 +1,11 @@
 import { formatters, type Language } from '@qist/i18n'
 import type { Quote } from '@qist/rules'
-import { useEffect } from 'react'
 import { View } from 'react-native'
 
 import { announceOnIos } from '@/components/announce'
 import { Text } from '@/components/Text'
 import { useTextBasis } from '@/components/useTextBasis'
-import { useDebouncedValue } from '@/hooks/useDebouncedValue'
+import { useDebouncedEffect } from '@/hooks/useDebounce'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useLanguage, useTranslator } from '@/lang/language'
 import type { Calculator } from '@/screens/calculator/useCalculator'
@@ -28,8 +27,7 @@ export const CalculatorFooter = ({ calculator }: { calculator: Calculator }) => 
   const t = useTranslator(calculatorMessages)
   const { quote } = calculator.evaluation
   const { amount, terms } = describeResult(quote, useLanguage())
-  const announcement = useDebouncedValue(`${amount} ${terms}`)
-  useEffect(() => announceOnIos(announcement), [announcement])
+  useDebouncedEffect(() => announceOnIos(`${amount} ${terms}`), amount + terms)
 
   return (
     <>

@@ -1,11 +1,8 @@
 import { type Car, decodeCarCosts } from '@qist/contract'
 import { calculateCarTotal, type Pricing } from '@qist/rules'
-import { useRoutePath } from '@react-navigation/native'
-import { createURL } from 'expo-linking'
-import { Platform, Share, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Card } from '@/components/Card'
-import { IconButton } from '@/components/IconButton'
 import { Accordion } from '@/components/MenuRow'
 import { QueryView } from '@/components/QueryView'
 import { ScrollBody } from '@/components/ScrollBody'
@@ -48,16 +45,9 @@ const CalculatorBody = ({ car, pricing }: { car: Car; pricing: Pricing }) => {
           </Accordion>
         </Card>
       )}
-      {quote && <ResultCard calculator={calculator} quote={quote} />}
+      <ResultCard carId={car.id} pricing={pricing} quote={quote} onSelectPeriod={calculator.setMonths} />
     </ScrollBody>
   )
-}
-
-/** In a browser, the address bar holds the same link. */
-const ShareButton = () => {
-  const t = useTranslator(calculatorMessages)
-  const path = useRoutePath() ?? ''
-  return <IconButton icon="share" label={t('share')} onPress={() => Share.share({ message: createURL(path) })} />
 }
 
 export const CalculatorScreen = ({ route }: ScreenProps<'Calculator'>) => {
@@ -71,7 +61,7 @@ export const CalculatorScreen = ({ route }: ScreenProps<'Calculator'>) => {
     t('subtitle', { car: formatCarTitle(cachedCar), amount: formatMoney(calculateCarTotal(decodeCarCosts(cachedCar))) })
 
   return (
-    <Screen title={t('title')} subtitle={subtitle} actions={Platform.OS !== 'web' && <ShareButton />}>
+    <Screen title={t('title')} subtitle={subtitle}>
       <QueryView query={carQuery} notFound={<UnpublishedCarView car={cachedCar} />}>
         {(car) => (
           <QueryView query={pricingQuery}>{(pricing) => <CalculatorBody car={car} pricing={pricing} />}</QueryView>

@@ -23,7 +23,7 @@ const MethodTile = ({ calculator, method }: { calculator: Calculator; method: Pu
   const t = useTranslator(calculatorMessages)
   const tQuote = useTranslator(quoteMessages)
   const { formatMoney, formatPercent } = useFormatter()
-  const { values, costs, pricing } = calculator
+  const { values, costs, pricing, setMethod } = calculator
   const { quote, error } = evaluateValues({ ...values, method }, costs, pricing)
   const amount = quote ? formatAmount(quote.method === 'cash' ? quote.total : quote.monthly) : ''
   const isSelected = values.method === method
@@ -35,7 +35,7 @@ const MethodTile = ({ calculator, method }: { calculator: Calculator; method: Pu
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      onPress={() => calculator.setMethod(method)}
+      onPress={() => setMethod(method)}
       style={useTextBasis(5.6)}
       className={`shrink grow rounded-field active:opacity-70 ${border}`}
     >

@@ -1,11 +1,10 @@
-import { comparePeriods, type FinancingQuote } from '@qist/rules'
+import { calculateCarTotal, comparePeriods, type FinancingQuote, type Pricing } from '@qist/rules'
 import { Pressable, View } from 'react-native'
 
 import { ProportionBar } from '@/components/ProportionBar'
 import { Text } from '@/components/Text'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useTranslator } from '@/lang/language'
-import type { Calculator } from '@/screens/calculator/useCalculator'
 
 interface AmountBarProps {
   label: string
@@ -28,15 +27,15 @@ const AmountBar = ({ label, amount, maxAmount, className }: AmountBarProps) => (
 )
 
 interface PeriodComparisonProps {
-  calculator: Calculator
+  pricing: Pricing
   quote: FinancingQuote
   onSelect: (months: number) => void
 }
 
-export const PeriodComparison = ({ calculator, quote, onSelect }: PeriodComparisonProps) => {
+export const PeriodComparison = ({ pricing, quote, onSelect }: PeriodComparisonProps) => {
   const t = useTranslator(calculatorMessages)
   const { formatMoney, formatMonths } = useFormatter()
-  const periods = comparePeriods(calculator.carTotal, calculator.pricing, quote)
+  const periods = comparePeriods(calculateCarTotal(quote), pricing, quote)
   const maxMonthly = Math.max(...periods.map(({ monthly }) => monthly))
   const maxProfit = Math.max(...periods.map(({ profit }) => profit))
 

@@ -17,7 +17,8 @@ export const PeriodStepper = ({ calculator, method }: FinancingControlProps) => 
   const { formatMonths } = useFormatter()
   const { minMonths, maxMonths } = calculator.pricing
   const { months } = calculator.values
-  const stepPeriod = (direction: 1 | -1): void => calculator.setMonths(months + direction * PERIOD_STEP_MONTHS)
+  const { setMonths } = calculator
+  const stepPeriod = (direction: 1 | -1): void => setMonths(months + direction * PERIOD_STEP_MONTHS)
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">

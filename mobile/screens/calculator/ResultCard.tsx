@@ -2,6 +2,7 @@ import {
   calculateExcessOverCash,
   type CashQuote,
   type FinancingQuote,
+  type Pricing,
   type PurchaseMethod,
   type Quote,
 } from '@qist/rules'
@@ -17,17 +18,20 @@ import { getFinancingRows, getTotalRow, listQuoteRows } from '@/components/quote
 import { ScheduleTable } from '@/components/quote/ScheduleTable'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
+import { showToast } from '@/components/Toasts'
 import { ValueRow, ValueRows } from '@/components/ValueRows'
 import { useToday } from '@/hooks/useToday'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useLanguage, useTranslator } from '@/lang/language'
 import { quoteMessages } from '@/lang/quoteMessages'
 import { PeriodComparison } from '@/screens/calculator/PeriodComparison'
-import type { Calculator } from '@/screens/calculator/useCalculator'
+import { toTermsParams } from '@/screens/calculator/savedTerms'
+import { shareLink } from '@/services/linkSharing'
 
 interface ResultProps<ResultQuote> {
-  calculator: Calculator
   quote: ResultQuote
+  pricing: Pricing
+  onSelectPeriod: (months: number) => void
 }
 
 const COST_PARTS = [
@@ -50,7 +54,7 @@ const CashFigures = ({ quote }: { quote: CashQuote }) => {
   )
 }
 
-const FinancingFigures = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
+const FinancingFigures = ({ quote, pricing }: { quote: FinancingQuote; pricing: Pricing }) => {
   const t = useTranslator(calculatorMessages)
   const language = useLanguage()
   const { formatMoney } = useFormatter()
@@ -71,7 +75,7 @@ const FinancingFigures = ({ calculator, quote }: ResultProps<FinancingQuote>) =>
       <ValueRows
         rows={[
           getTotalRow(quote, language),
-          { label: t('moreThanCash'), value: formatMoney(calculateExcessOverCash(quote, calculator.pricing)) },
+          { label: t('moreThanCash'), value: formatMoney(calculateExcessOverCash(quote, pricing)) },
         ]}
       />
       <Text variant="caption" tone="muted">
@@ -81,7 +85,7 @@ const FinancingFigures = ({ calculator, quote }: ResultProps<FinancingQuote>) =>
   )
 }
 
-const OwnershipBanner = memo(({ method }: { method: PurchaseMethod }) => {
+const OwnershipBanner = ({ method }: { method: PurchaseMethod }) => {
   const t = useTranslator(calculatorMessages)
   return (
     <View className="flex-row items-center gap-2 bg-success-soft px-4 py-3">
@@ -96,9 +100,9 @@ const OwnershipBanner = memo(({ method }: { method: PurchaseMethod }) => {
       </Text>
     </View>
   )
-})
+}
 
-const MethodExplanation = memo(({ method }: { method: PurchaseMethod }) => {
+const MethodExplanation = ({ method }: { method: PurchaseMethod }) => {
   const t = useTranslator(calculatorMessages)
   return (
     <Accordion icon="help-outline" label={t('howItWorks')}>
@@ -111,7 +115,7 @@ const MethodExplanation = memo(({ method }: { method: PurchaseMethod }) => {
         ))}
     </Accordion>
   )
-})
+}
 
 const IndicativeSchedule = ({ quote }: { quote: FinancingQuote }) => {
   const today = useToday()
@@ -125,7 +129,7 @@ const IndicativeSchedule = ({ quote }: { quote: FinancingQuote }) => {
   )
 }
 
-const FinancingLinks = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
+const FinancingLinks = ({ quote, pricing, onSelectPeriod }: ResultProps<FinancingQuote>) => {
   const t = useTranslator(calculatorMessages)
   const tQuote = useTranslator(quoteMessages)
   const { formatMoney } = useFormatter()
@@ -133,7 +137,7 @@ const FinancingLinks = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
   const titles = { schedule: tQuote(`${quote.method}_schedule`), periods: t('comparePeriods') }
 
   const selectPeriod = (months: number): void => {
-    calculator.setMonths(months)
+    onSelectPeriod(months)
     setOpenSheet(null)
   }
 
@@ -147,7 +151,7 @@ const FinancingLinks = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
           {openSheet === 'schedule' ? (
             <IndicativeSchedule quote={quote} />
           ) : (
-            <PeriodComparison calculator={calculator} quote={quote} onSelect={selectPeriod} />
+            <PeriodComparison pricing={pricing} quote={quote} onSelect={selectPeriod} />
           )}
         </Sheet>
       )}
@@ -155,17 +159,36 @@ const FinancingLinks = ({ calculator, quote }: ResultProps<FinancingQuote>) => {
   )
 }
 
-export const ResultCard = ({ calculator, quote }: ResultProps<Quote>) => (
-  <Card isFlush testID="calculator-result">
-    <View className="gap-3 p-4">
-      {quote.method === 'cash' ? (
-        <CashFigures quote={quote} />
-      ) : (
-        <FinancingFigures calculator={calculator} quote={quote} />
-      )}
-    </View>
-    <OwnershipBanner method={quote.method} />
-    {quote.method !== 'cash' && <FinancingLinks calculator={calculator} quote={quote} />}
-    <MethodExplanation method={quote.method} />
-  </Card>
+const ShareRow = ({ carId, quote }: { carId: string; quote: Quote }) => {
+  const t = useTranslator(calculatorMessages)
+  const shareTerms = async (): Promise<void> => {
+    if ((await shareLink(`cars/${carId}/calculator`, toTermsParams(quote))) === 'copied') {
+      showToast('success', t('linkCopied'))
+    }
+  }
+  return <MenuRow icon="share" label={t('share')} accessory={null} onPress={shareTerms} />
+}
+
+type ResultCardProps = ResultProps<Quote | undefined> & { carId: string }
+
+const QuoteResult = ({ carId, pricing, quote, onSelectPeriod }: ResultCardProps) =>
+  quote && (
+    <Card isFlush testID="calculator-result">
+      <View className="gap-3 p-4">
+        {quote.method === 'cash' ? <CashFigures quote={quote} /> : <FinancingFigures pricing={pricing} quote={quote} />}
+      </View>
+      <OwnershipBanner method={quote.method} />
+      {quote.method !== 'cash' && <FinancingLinks pricing={pricing} quote={quote} onSelectPeriod={onSelectPeriod} />}
+      <MethodExplanation method={quote.method} />
+      <ShareRow carId={carId} quote={quote} />
+    </Card>
+  )
+
+const RetainedQuoteResult = memo(QuoteResult, (_, nextProps) => nextProps.quote === undefined)
+
+/** Hidden but still mounted while the input is invalid, because mounting it again takes longer than a frame. */
+export const ResultCard = (props: ResultCardProps) => (
+  <View aria-hidden={!props.quote} style={props.quote ? undefined : { display: 'none' }}>
+    <RetainedQuoteResult {...props} />
+  </View>
 )

@@ -72,5 +72,5 @@ export const parseTermsParams = ({ method, down, months }: TermsParams, pricing:
 
 export const toTermsParams = (quote: Quote): TermsParams =>
   quote.method === 'cash'
-    ? { method: quote.method, down: undefined, months: undefined }
+    ? { method: quote.method }
     : { method: quote.method, down: encodeMoney(quote.downPayment), months: String(quote.months) }

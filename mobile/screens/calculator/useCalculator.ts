@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { type Car, decodeCarCosts } from '@qist/contract'
 import { type Baisa, calculateCarTotal, type CarCosts, type Pricing } from '@qist/rules'
 import { useNavigation, useRoute } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 
 import { useCarNavigation } from '@/hooks/useCarNavigation'
-import { useDebouncedValue } from '@/hooks/useDebouncedValue'
-import type { ScreenProps, TermsParams } from '@/navigation/routes'
+import { useDebouncedEffect } from '@/hooks/useDebounce'
+import type { ScreenProps } from '@/navigation/routes'
 import {
   type CalculatorValues,
   createCalculatorSchema,
@@ -16,13 +16,7 @@ import {
   readDownPayment,
   toDownPaymentInput,
 } from '@/screens/calculator/calculatorForm'
-import {
-  getNearestPeriod,
-  parseTermsParams,
-  restoreTerms,
-  toSavedTerms,
-  toTermsParams,
-} from '@/screens/calculator/savedTerms'
+import { getNearestPeriod, parseTermsParams, restoreTerms, toSavedTerms } from '@/screens/calculator/savedTerms'
 import { type DownPaymentUnit, setLastTerms } from '@/store/calculatorSlice'
 import { useAppStore } from '@/store/hooks'
 
@@ -40,8 +34,6 @@ export interface Calculator {
   setDownPaymentAmount: (amount: Baisa, unit?: DownPaymentUnit) => void
   applyWithTerms: () => void
 }
-
-const toLinkKey = ({ method, down, months }: TermsParams): string => [method, down, months].join()
 
 /** The calculator's form, kept in step with the route's parameters and the saved terms. */
 export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
@@ -67,35 +59,25 @@ export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
   const values = { method, months: getNearestPeriod(months, pricing), downPayment }
   const evaluation = evaluateValues(values, costs, pricing)
 
-  const linkKey = toLinkKey(params)
-  const appliedLinkKey = useRef(linkKey)
-  const applyIncomingLink = useEffectEvent(() => {
-    if (appliedLinkKey.current !== linkKey) {
-      appliedLinkKey.current = linkKey
+  // A link's terms are applied once and then removed from the route, so that a reload keeps later edits.
+  const applyLinkTerms = useEffectEvent(() => {
+    const linkTerms = parseTermsParams(params, pricing)
+    if (linkTerms) {
+      store.dispatch(setLastTerms(linkTerms))
       reset(loadValues())
+      navigation.replaceParams({ id: params.id })
     }
   })
-  useEffect(() => applyIncomingLink(), [linkKey])
+  useEffect(() => applyLinkTerms(), [params])
 
-  const saveTerms = useEffectEvent(() => {
+  const saveTerms = (): void => {
     if (evaluation.quote) {
       store.dispatch(setLastTerms(toSavedTerms(values, carTotal, pricing)))
     }
-  })
-  const updateLink = useEffectEvent(() => {
-    if (evaluation.quote && toLinkKey(toTermsParams(evaluation.quote)) !== linkKey) {
-      const termsParams = toTermsParams(evaluation.quote)
-      appliedLinkKey.current = toLinkKey(termsParams)
-      navigation.setParams(termsParams)
-    }
-  })
-  // Debounced, so that a keystroke touches neither storage nor navigation.
-  const settledValuesKey = useDebouncedValue(JSON.stringify(values))
-  useEffect(() => {
-    saveTerms()
-    updateLink()
-  }, [settledValuesKey])
-  useEffect(() => () => saveTerms(), [])
+  }
+  useDebouncedEffect(saveTerms, JSON.stringify(values))
+  const saveOnLeaving = useEffectEvent(saveTerms)
+  useEffect(() => () => saveOnLeaving(), [])
 
   return {
     costs,
@@ -106,9 +88,10 @@ export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
     downPaymentAmount: readDownPayment(downPayment, carTotal),
     setMethod: (value) => setValue('method', value),
     setMonths: (value) => setValue('months', value),
-    setDownPaymentText: (text, unit = downPayment.unit) => setValue('downPayment', { unit, text, exactAmount: null }),
-    setDownPaymentAmount: (amount, unit = downPayment.unit) =>
-      setValue('downPayment', toDownPaymentInput(amount, unit, carTotal)),
+    setDownPaymentText: (text, unit) =>
+      setValue('downPayment', { unit: unit ?? downPayment.unit, text, exactAmount: null }),
+    setDownPaymentAmount: (amount, unit) =>
+      setValue('downPayment', toDownPaymentInput(amount, unit ?? downPayment.unit, carTotal)),
     applyWithTerms: handleSubmit((quote) => openApply(car, quote)),
   }
 }
