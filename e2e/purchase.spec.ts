@@ -97,6 +97,18 @@ test('the buyer reads the reason for a rejection', async ({ app, desk, backend }
   await expect(app.getByText('<b>Income</b> too low')).toBeVisible()
 })
 
+test('a queue that emptied while it was covered shows its empty state', async ({ desk, backend }) => {
+  await backend.submitApplication(await backend.signIn())
+  await desk.pressButton('Applications')
+  await desk.pressButton(/APP-000001/)
+  await desk.pressButton('desk.cancelled')
+  await desk.fillField('Reason', 'No answer')
+  await desk.pressButton('desk.cancelled')
+  await expect(desk.getByTestId('purchase-status')).toHaveText('Cancelled')
+  await desk.pressButton('Back')
+  await expect(desk.getByText('desk.noApplications')).toBeVisible()
+})
+
 test('a 409 shows the message of the server', async ({ desk, backend }) => {
   const application = await backend.submitApplication(await backend.signIn())
   await desk.page.goto('/staff/applications/1')

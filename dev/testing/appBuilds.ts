@@ -10,7 +10,7 @@ import { listenOnLoopback, type LoopbackServer } from '../server/network'
 /** The loopback ports compiled into test builds. Chromium redirects them, so nothing listens on them. */
 export const COMPILED_PORTS = { api: 4000, outbox: 4001, sentry: 4002 }
 
-export const BUILD_DIRECTORIES = { mobile: path.resolve('.cache/release-app'), dev: path.resolve('.cache/dev-app') }
+const BUILD_DIRECTORIES = { mobile: path.resolve('.cache/release-app'), dev: path.resolve('.cache/dev-app') }
 
 type Workspace = keyof typeof BUILD_DIRECTORIES
 

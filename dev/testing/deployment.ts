@@ -11,7 +11,7 @@ import { createOutbox, type Outbox } from '../server/outbox'
 import { createTemporaryDatabase } from '../server/postgres'
 import { BLANK_SETTINGS, type ServerProcess, startServerProcess } from './serverProcess'
 
-const RELEASE_NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1)
+const RELEASE_NODE_ARGUMENTS = manifest.scripts.start.replace('exec node ', '').split(' ')
 
 /** An empty database, a photo directory and a local SMS gateway, for running the release build. */
 export interface Deployment {

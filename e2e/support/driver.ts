@@ -12,6 +12,8 @@ export const createDriver = (page, language) => {
   const getByRole = (role, name, values?) => page.getByRole(role, { name: translate(name, values), exact: true }).last()
   const pageErrors = []
   page.on('pageerror', (error) => pageErrors.push(error.stack))
+  // React logs an error that an error boundary caught.
+  page.on('console', (message) => /^\w*Error: /.test(message.text()) && pageErrors.push(message.text()))
 
   const driver = {
     page,

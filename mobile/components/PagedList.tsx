@@ -1,9 +1,9 @@
 import type { Page } from '@qist/contract'
-import { useIsFocused } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { Activity, type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react'
-import { Platform, View } from 'react-native'
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react'
+import { View } from 'react-native'
 
+import { ActiveWhileDisplayed } from '@/components/ActiveWhileDisplayed'
 import { Button } from '@/components/Button'
 import { PageColumn, useBottomInset } from '@/components/PageColumn'
 import { type QueryResult, QueryStatus } from '@/components/QueryView'
@@ -26,15 +26,6 @@ interface PagedListProps<Item> {
 
 // New items belong at the top, where FlashList would otherwise scroll them out of view.
 const UNANCHORED = { disabled: true }
-
-/**
- * In a browser, a covered screen has `display: none`. FlashList would measure every row as zero high,
- * then mount them all and load every page. A hidden Activity stops it from measuring.
- */
-const ActiveWhileDisplayed = ({ children }: { children: ReactNode }) => {
-  const isDisplayed = useIsFocused() || Platform.OS !== 'web'
-  return <Activity mode={isDisplayed ? 'visible' : 'hidden'}>{children}</Activity>
-}
 
 export const PagedList = <Item extends { id: string }>({
   query,

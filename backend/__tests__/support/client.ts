@@ -23,7 +23,7 @@ export const CAMRY = {
 
 export const APPLICANT = { fullName: 'Test Applicant', phone: '92123456', nationalId: '087654321', consent: true }
 
-export const INSTALLMENT_TERMS = { method: 'installments', downPayment: 2_000_000, months: 48 }
+const INSTALLMENT_TERMS = { method: 'installments', downPayment: 2_000_000, months: 48 }
 
 /** Each method returns a supertest request with a fresh idempotency key. */
 export const createClient = (baseUrl, token?) => {

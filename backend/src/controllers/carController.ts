@@ -2,7 +2,7 @@ import { type CarQuery, decodeCriteria, requireFound } from '@qist/contract'
 import { decodeMoney, getCarTotalRange } from '@qist/rules'
 
 import type { Controller } from '@/controllers/controller'
-import { type CarFilter, countCars, fetchCarPage } from '@/models/carListModel'
+import { type CarFilter, fetchCarPage } from '@/models/carListModel'
 import { findCar, toCar } from '@/models/carModel'
 import { searchModelIds } from '@/models/catalogModel'
 import { mapPage } from '@/models/paging'

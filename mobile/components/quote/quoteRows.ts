@@ -14,7 +14,7 @@ export const listCostRows = (costs: CarCosts, language: Language): ValueRowProps
     value: formatters[language].formatMoney(costs[name]),
   }))
 
-export const listDiscountRows = (quote: CashQuote, language: Language): ValueRowProps[] => {
+const listDiscountRows = (quote: CashQuote, language: Language): ValueRowProps[] => {
   const t = quoteMessages[language]
   const { formatMoney, formatPercent } = formatters[language]
   return [

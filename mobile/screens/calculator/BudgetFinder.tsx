@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useLanguage, useTranslator } from '@/lang/language'
+import { useCalculatorContext } from '@/screens/calculator/CalculatorContext'
 import type { FinancingControlProps } from '@/screens/calculator/DownPaymentField'
 import type { Calculator } from '@/screens/calculator/useCalculator'
 import { setBudgetText } from '@/store/calculatorSlice'
@@ -59,7 +60,8 @@ const BudgetOption = ({ calculator, title, financing, noFitMessage }: BudgetOpti
   )
 }
 
-export const BudgetFinder = ({ calculator, method }: FinancingControlProps) => {
+export const BudgetFinder = ({ method }: FinancingControlProps) => {
+  const calculator = useCalculatorContext()
   const t = useTranslator(calculatorMessages)
   const language = useLanguage()
   const dispatch = useAppDispatch()

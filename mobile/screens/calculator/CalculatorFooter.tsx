@@ -8,7 +8,7 @@ import { useTextBasis } from '@/components/useTextBasis'
 import { useDebouncedEffect } from '@/hooks/useDebounce'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useLanguage, useTranslator } from '@/lang/language'
-import type { Calculator } from '@/screens/calculator/useCalculator'
+import { useCalculatorContext } from '@/screens/calculator/CalculatorContext'
 import { ConnectNotice, OnlineButton } from '@/screens/shared/SubmitButton'
 
 const describeResult = (quote: Quote | undefined, language: Language): { amount: string; terms: string } => {
@@ -23,7 +23,8 @@ const describeResult = (quote: Quote | undefined, language: Language): { amount:
 }
 
 /** Keeps the result in view above the keyboard, and announces it to screen readers. */
-export const CalculatorFooter = ({ calculator }: { calculator: Calculator }) => {
+export const CalculatorFooter = () => {
+  const calculator = useCalculatorContext()
   const t = useTranslator(calculatorMessages)
   const { quote } = calculator.evaluation
   const { amount, terms } = describeResult(quote, useLanguage())

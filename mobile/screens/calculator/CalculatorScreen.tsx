@@ -11,44 +11,45 @@ import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useTranslator } from '@/lang/language'
 import type { ScreenProps } from '@/navigation/routes'
 import { BudgetFinder } from '@/screens/calculator/BudgetFinder'
+import { CalculatorProvider, useCalculatorContext } from '@/screens/calculator/CalculatorContext'
 import { CalculatorFooter } from '@/screens/calculator/CalculatorFooter'
 import { DownPaymentField } from '@/screens/calculator/DownPaymentField'
 import { MethodTiles } from '@/screens/calculator/MethodTiles'
 import { PeriodStepper } from '@/screens/calculator/PeriodStepper'
 import { ResultCard } from '@/screens/calculator/ResultCard'
-import { useCalculator } from '@/screens/calculator/useCalculator'
 import { Screen } from '@/screens/shared/Screen'
 import { UnavailableCarFooter, UnpublishedCarView } from '@/screens/shared/UnavailableCar'
 import { publicApi } from '@/store/publicApi'
 
-// Not memoized: in React 19.2, useEffectEvent keeps its first closure inside a memo component.
-const CalculatorBody = ({ car, pricing }: { car: Car; pricing: Pricing }) => {
+const TermsCard = () => {
   const t = useTranslator(calculatorMessages)
-  const calculator = useCalculator(car, pricing)
+  const calculator = useCalculatorContext()
   const { method } = calculator.values
-  const { quote } = calculator.evaluation
+  if (method === 'cash') {
+    return null
+  }
   return (
-    <ScrollBody
-      footer={
-        car.status === 'available' ? <CalculatorFooter calculator={calculator} /> : <UnavailableCarFooter car={car} />
-      }
-    >
-      <MethodTiles calculator={calculator} />
-      {method !== 'cash' && (
-        <Card isFlush>
-          <View className="gap-3 p-4">
-            <DownPaymentField calculator={calculator} method={method} />
-            <PeriodStepper calculator={calculator} method={method} />
-          </View>
-          <Accordion icon="account-balance-wallet" label={t('fitBudget')}>
-            <BudgetFinder calculator={calculator} method={method} />
-          </Accordion>
-        </Card>
-      )}
-      <ResultCard carId={car.id} pricing={pricing} quote={quote} onSelectPeriod={calculator.setMonths} />
-    </ScrollBody>
+    <Card isFlush>
+      <View className="gap-3 p-4">
+        <DownPaymentField method={method} />
+        <PeriodStepper method={method} />
+      </View>
+      <Accordion icon="account-balance-wallet" label={t('fitBudget')}>
+        <BudgetFinder method={method} />
+      </Accordion>
+    </Card>
   )
 }
+
+const CalculatorBody = ({ car, pricing }: { car: Car; pricing: Pricing }) => (
+  <CalculatorProvider car={car} pricing={pricing}>
+    <ScrollBody footer={car.status === 'available' ? <CalculatorFooter /> : <UnavailableCarFooter car={car} />}>
+      <MethodTiles />
+      <TermsCard />
+      <ResultCard carId={car.id} />
+    </ScrollBody>
+  </CalculatorProvider>
+)
 
 export const CalculatorScreen = ({ route }: ScreenProps<'Calculator'>) => {
   const t = useTranslator(calculatorMessages)

@@ -9,11 +9,10 @@ import { SegmentedControl } from '@/components/SegmentedControl'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useLanguage, useTranslator } from '@/lang/language'
 import { quoteMessages } from '@/lang/quoteMessages'
+import { useCalculatorContext } from '@/screens/calculator/CalculatorContext'
 import type { Calculator } from '@/screens/calculator/useCalculator'
-import type { DownPaymentUnit } from '@/store/calculatorSlice'
 
 export interface FinancingControlProps {
-  calculator: Calculator
   method: FinancingMethod
 }
 
@@ -25,7 +24,8 @@ const describeError = ({ evaluation: { error }, values }: Calculator, language: 
 }
 
 /** One-tap corrections for an amount that is out of range. */
-const Corrections = ({ calculator, method }: FinancingControlProps) => {
+const Corrections = ({ method }: FinancingControlProps) => {
+  const calculator = useCalculatorContext()
   const t = useTranslator(calculatorMessages)
   const { formatMoney } = useFormatter()
   const { carTotal, pricing, values, evaluation, setDownPaymentAmount } = calculator
@@ -54,20 +54,18 @@ const Corrections = ({ calculator, method }: FinancingControlProps) => {
   )
 }
 
-export const DownPaymentField = ({ calculator, method }: FinancingControlProps) => {
+export const DownPaymentField = ({ method }: FinancingControlProps) => {
+  const calculator = useCalculatorContext()
   const t = useTranslator(calculatorMessages)
   const tQuote = useTranslator(quoteMessages)
   const language = useLanguage()
   const { formatMoney, formatPercent } = useFormatter()
-  const { carTotal, pricing, downPaymentAmount, setDownPaymentAmount, setDownPaymentText } = calculator
+  const { carTotal, pricing, downPaymentAmount, setDownPaymentText, switchUnit } = calculator
   const { text, unit } = calculator.values.downPayment
   const minimumHint = t('minimumHint', {
     amount: formatMoney(getDownPaymentRange(carTotal, pricing, method).min),
     percent: formatPercent(pricing.minDownPercent[method]),
   })
-
-  const switchUnit = (nextUnit: DownPaymentUnit): void =>
-    downPaymentAmount === null ? setDownPaymentText('', nextUnit) : setDownPaymentAmount(downPaymentAmount, nextUnit)
 
   return (
     <View>
@@ -92,7 +90,7 @@ export const DownPaymentField = ({ calculator, method }: FinancingControlProps) 
           />
         }
       />
-      <Corrections calculator={calculator} method={method} />
+      <Corrections method={method} />
     </View>
   )
 }

@@ -1,4 +1,5 @@
 import { formatAmount, PURCHASE_METHODS, type PurchaseMethod } from '@qist/rules'
+import { useDeferredValue } from 'react'
 import { Pressable, View } from 'react-native'
 
 import { Text, type TextProps } from '@/components/Text'
@@ -6,6 +7,7 @@ import { useTextBasis } from '@/components/useTextBasis'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useTranslator } from '@/lang/language'
 import { quoteMessages } from '@/lang/quoteMessages'
+import { useCalculatorContext } from '@/screens/calculator/CalculatorContext'
 import { evaluateValues } from '@/screens/calculator/calculatorForm'
 import type { Calculator } from '@/screens/calculator/useCalculator'
 
@@ -77,10 +79,15 @@ const MethodTile = ({ calculator, method }: { calculator: Calculator; method: Pu
   )
 }
 
-export const MethodTiles = ({ calculator }: { calculator: Calculator }) => (
-  <View role="radiogroup" aria-label={useTranslator(calculatorMessages)('method')} className="flex-row flex-wrap gap-2">
-    {PURCHASE_METHODS.map((method) => (
-      <MethodTile key={method} calculator={calculator} method={method} />
-    ))}
-  </View>
-)
+export const MethodTiles = () => {
+  const t = useTranslator(calculatorMessages)
+  // A keystroke first updates the field and the monthly figure. The other figures follow in a second render.
+  const deferredCalculator = useDeferredValue(useCalculatorContext())
+  return (
+    <View role="radiogroup" aria-label={t('method')} testID="method-tiles" className="flex-row flex-wrap gap-2">
+      {PURCHASE_METHODS.map((method) => (
+        <MethodTile key={method} calculator={deferredCalculator} method={method} />
+      ))}
+    </View>
+  )
+}

@@ -7,11 +7,13 @@ import { Text } from '@/components/Text'
 import { calculatorMessages } from '@/lang/calculatorMessages'
 import { useFormatter, useTranslator } from '@/lang/language'
 import { quoteMessages } from '@/lang/quoteMessages'
+import { useCalculatorContext } from '@/screens/calculator/CalculatorContext'
 import type { FinancingControlProps } from '@/screens/calculator/DownPaymentField'
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
-export const PeriodStepper = ({ calculator, method }: FinancingControlProps) => {
+export const PeriodStepper = ({ method }: FinancingControlProps) => {
+  const calculator = useCalculatorContext()
   const t = useTranslator(calculatorMessages)
   const label = useTranslator(quoteMessages)(`${method}_period`)
   const { formatMonths } = useFormatter()

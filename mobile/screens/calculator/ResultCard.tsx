@@ -1,194 +1,49 @@
-import {
-  calculateExcessOverCash,
-  type CashQuote,
-  type FinancingQuote,
-  type Pricing,
-  type PurchaseMethod,
-  type Quote,
-} from '@qist/rules'
-import { memo, useState } from 'react'
+import type { Quote } from '@qist/rules'
+import { memo, useDeferredValue } from 'react'
 import { View } from 'react-native'
 
-import { Card, Divider } from '@/components/Card'
-import { Icon } from '@/components/Icon'
-import { Accordion, MenuRow } from '@/components/MenuRow'
-import { ProportionBar } from '@/components/ProportionBar'
+import { Card } from '@/components/Card'
 import { HeadlineAmount } from '@/components/quote/HeadlineAmount'
-import { getFinancingRows, getTotalRow, listQuoteRows } from '@/components/quote/quoteRows'
-import { ScheduleTable } from '@/components/quote/ScheduleTable'
-import { Sheet } from '@/components/Sheet'
-import { Text } from '@/components/Text'
-import { showToast } from '@/components/Toasts'
-import { ValueRow, ValueRows } from '@/components/ValueRows'
-import { useToday } from '@/hooks/useToday'
 import { calculatorMessages } from '@/lang/calculatorMessages'
-import { useFormatter, useLanguage, useTranslator } from '@/lang/language'
+import { useFormatter, useTranslator } from '@/lang/language'
 import { quoteMessages } from '@/lang/quoteMessages'
-import { PeriodComparison } from '@/screens/calculator/PeriodComparison'
-import { toTermsParams } from '@/screens/calculator/savedTerms'
-import { shareLink } from '@/services/linkSharing'
+import { useCalculatorContext } from '@/screens/calculator/CalculatorContext'
+import { ResultDetails, type ResultProps } from '@/screens/calculator/ResultDetails'
 
-interface ResultProps<ResultQuote> {
-  quote: ResultQuote
-  pricing: Pricing
-  onSelectPeriod: (months: number) => void
-}
+type QuoteResultProps = ResultProps<Quote | undefined> & { carId: string }
 
-const COST_PARTS = [
-  { name: 'downPayment', className: 'bg-control' },
-  { name: 'financed', className: 'bg-financed' },
-  { name: 'profit', className: 'bg-accent' },
-] as const
-
-const CashFigures = ({ quote }: { quote: CashQuote }) => {
+const ResultHeadline = ({ quote }: { quote: Quote }) => {
   const t = useTranslator(calculatorMessages)
   const tQuote = useTranslator(quoteMessages)
-  const language = useLanguage()
-  return (
-    <>
-      <HeadlineAmount label={tQuote('cashTotal')} amount={quote.total} note={t('paidOnce')} />
-      <ValueRows rows={listQuoteRows(quote, language)} />
-      <Divider />
-      <ValueRow {...getTotalRow(quote, language)} />
-    </>
-  )
-}
-
-const FinancingFigures = ({ quote, pricing }: { quote: FinancingQuote; pricing: Pricing }) => {
-  const t = useTranslator(calculatorMessages)
-  const language = useLanguage()
-  const { formatMoney } = useFormatter()
-  const rows = getFinancingRows(quote, language)
-  return (
-    <>
-      <HeadlineAmount
-        label={rows.monthly.label}
-        amount={quote.monthly}
-        note={t('paidAtSigning', { amount: rows.downPayment.value, period: rows.period.value })}
-      />
-      {quote.last !== quote.monthly && (
-        <Text variant="note" tone="muted" className="-mt-3">{`${rows.last.label}: ${rows.last.value}`}</Text>
-      )}
-      <ProportionBar segments={COST_PARTS.map(({ name, className }) => ({ weight: quote[name], className }))} />
-      <ValueRows rows={COST_PARTS.map(({ name, className }) => ({ ...rows[name], dotClassName: className }))} />
-      <Divider />
-      <ValueRows
-        rows={[
-          getTotalRow(quote, language),
-          { label: t('moreThanCash'), value: formatMoney(calculateExcessOverCash(quote, pricing)) },
-        ]}
-      />
-      <Text variant="caption" tone="muted">
-        {t('rateDisclosure', { rate: rows.rate.value, reducingRate: rows.reducingRate.value })}
-      </Text>
-    </>
-  )
-}
-
-const OwnershipBanner = ({ method }: { method: PurchaseMethod }) => {
-  const t = useTranslator(calculatorMessages)
-  return (
-    <View className="flex-row items-center gap-2 bg-success-soft px-4 py-3">
-      <Icon name="verified-user" tone="success" />
-      <Text variant="note" tone="success" className="flex-1">
-        {t(`${method}_ownership`)}{' '}
-        {method !== 'cash' && (
-          <Text variant="note" weight="semibold" tone="success">
-            {t('noLateFees')}
-          </Text>
-        )}
-      </Text>
-    </View>
-  )
-}
-
-const MethodExplanation = ({ method }: { method: PurchaseMethod }) => {
-  const t = useTranslator(calculatorMessages)
-  return (
-    <Accordion icon="help-outline" label={t('howItWorks')}>
-      {t(`${method}_explanation`)
-        .split('\n')
-        .map((paragraph) => (
-          <Text key={paragraph} tone="muted">
-            {paragraph}
-          </Text>
-        ))}
-    </Accordion>
-  )
-}
-
-const IndicativeSchedule = ({ quote }: { quote: FinancingQuote }) => {
-  const today = useToday()
-  return (
-    <>
-      <Text variant="note" tone="muted">
-        {useTranslator(calculatorMessages)('scheduleNote')}
-      </Text>
-      <ScheduleTable quote={quote} startDate={today} />
-    </>
-  )
-}
-
-const FinancingLinks = ({ quote, pricing, onSelectPeriod }: ResultProps<FinancingQuote>) => {
-  const t = useTranslator(calculatorMessages)
-  const tQuote = useTranslator(quoteMessages)
-  const { formatMoney } = useFormatter()
-  const [openSheet, setOpenSheet] = useState<'schedule' | 'periods' | null>(null)
-  const titles = { schedule: tQuote(`${quote.method}_schedule`), periods: t('comparePeriods') }
-
-  const selectPeriod = (months: number): void => {
-    onSelectPeriod(months)
-    setOpenSheet(null)
+  const { formatMoney, formatMonths } = useFormatter()
+  if (quote.method === 'cash') {
+    return <HeadlineAmount label={tQuote('cashTotal')} amount={quote.total} note={t('paidOnce')} />
   }
+  const note = t('paidAtSigning', { amount: formatMoney(quote.downPayment), period: formatMonths(quote.months) })
+  return <HeadlineAmount label={tQuote(`${quote.method}_monthly`)} amount={quote.monthly} note={note} />
+}
 
+const QuoteResult = ({ quote, carId, pricing, onSelectPeriod }: QuoteResultProps) => {
+  const deferredQuote = useDeferredValue(quote)
   return (
-    <>
-      <MenuRow icon="event-note" label={titles.schedule} onPress={() => setOpenSheet('schedule')} />
-      <MenuRow icon="bar-chart" label={titles.periods} onPress={() => setOpenSheet('periods')} />
-      {openSheet !== null && (
-        <Sheet title={titles[openSheet]} onClose={() => setOpenSheet(null)}>
-          <ValueRow label={tQuote(`${quote.method}_down`)} value={formatMoney(quote.downPayment)} emphasis="strong" />
-          {openSheet === 'schedule' ? (
-            <IndicativeSchedule quote={quote} />
-          ) : (
-            <PeriodComparison pricing={pricing} quote={quote} onSelect={selectPeriod} />
-          )}
-        </Sheet>
-      )}
-    </>
-  )
-}
-
-const ShareRow = ({ carId, quote }: { carId: string; quote: Quote }) => {
-  const t = useTranslator(calculatorMessages)
-  const shareTerms = async (): Promise<void> => {
-    if ((await shareLink(`cars/${carId}/calculator`, toTermsParams(quote))) === 'copied') {
-      showToast('success', t('linkCopied'))
-    }
-  }
-  return <MenuRow icon="share" label={t('share')} accessory={null} onPress={shareTerms} />
-}
-
-type ResultCardProps = ResultProps<Quote | undefined> & { carId: string }
-
-const QuoteResult = ({ carId, pricing, quote, onSelectPeriod }: ResultCardProps) =>
-  quote && (
     <Card isFlush testID="calculator-result">
-      <View className="gap-3 p-4">
-        {quote.method === 'cash' ? <CashFigures quote={quote} /> : <FinancingFigures pricing={pricing} quote={quote} />}
-      </View>
-      <OwnershipBanner method={quote.method} />
-      {quote.method !== 'cash' && <FinancingLinks pricing={pricing} quote={quote} onSelectPeriod={onSelectPeriod} />}
-      <MethodExplanation method={quote.method} />
-      <ShareRow carId={carId} quote={quote} />
+      <View className="px-4 pt-4">{quote && <ResultHeadline quote={quote} />}</View>
+      {deferredQuote && (
+        <ResultDetails quote={deferredQuote} carId={carId} pricing={pricing} onSelectPeriod={onSelectPeriod} />
+      )}
     </Card>
   )
+}
 
 const RetainedQuoteResult = memo(QuoteResult, (_, nextProps) => nextProps.quote === undefined)
 
 /** Hidden but still mounted while the input is invalid, because mounting it again takes longer than a frame. */
-export const ResultCard = (props: ResultCardProps) => (
-  <View aria-hidden={!props.quote} style={props.quote ? undefined : { display: 'none' }}>
-    <RetainedQuoteResult {...props} />
-  </View>
-)
+export const ResultCard = ({ carId }: { carId: string }) => {
+  const { evaluation, pricing, setMonths } = useCalculatorContext()
+  const { quote } = evaluation
+  return (
+    <View aria-hidden={!quote} style={quote ? undefined : { display: 'none' }}>
+      <RetainedQuoteResult carId={carId} pricing={pricing} quote={quote} onSelectPeriod={setMonths} />
+    </View>
+  )
+}

@@ -55,6 +55,15 @@ export const readDownPayment = ({ unit, text, exactAmount }: DownPaymentInput, c
   return percent === null ? null : applyPercent(carTotal, percent)
 }
 
+export const convertDownPayment = (
+  input: DownPaymentInput,
+  unit: DownPaymentUnit,
+  carTotal: Baisa,
+): DownPaymentInput => {
+  const amount = readDownPayment(input, carTotal)
+  return amount === null ? { unit, text: '', exactAmount: null } : toDownPaymentInput(amount, unit, carTotal)
+}
+
 const readTerms = ({ method, months, downPayment }: CalculatorValues, carTotal: Baisa): Terms | null => {
   if (method === 'cash') {
     return { method }

@@ -10,6 +10,7 @@ import { useDebouncedEffect } from '@/hooks/useDebounce'
 import type { ScreenProps } from '@/navigation/routes'
 import {
   type CalculatorValues,
+  convertDownPayment,
   createCalculatorSchema,
   evaluateValues,
   type Evaluation,
@@ -30,8 +31,9 @@ export interface Calculator {
   evaluation: Evaluation
   setMethod: (method: CalculatorValues['method']) => void
   setMonths: (months: number) => void
-  setDownPaymentText: (text: string, unit?: DownPaymentUnit) => void
-  setDownPaymentAmount: (amount: Baisa, unit?: DownPaymentUnit) => void
+  setDownPaymentText: (text: string) => void
+  setDownPaymentAmount: (amount: Baisa) => void
+  switchUnit: (unit: DownPaymentUnit) => void
   applyWithTerms: () => void
 }
 
@@ -50,11 +52,12 @@ export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
     return { ...terms, downPayment: toDownPaymentInput(terms.downPayment, saved?.unit ?? 'omr', carTotal) }
   }
   const [defaultValues] = useState(loadValues)
-  const { control, setValue, reset, handleSubmit } = useForm({
+  const { control, getValues, setValue, reset, handleSubmit } = useForm({
     resolver: zodResolver(createCalculatorSchema(costs, pricing)),
     defaultValues,
   })
   const [method, months, downPayment] = useWatch({ control, name: ['method', 'months', 'downPayment'] })
+  const { unit } = downPayment
   // Refreshed pricing can narrow the allowed periods.
   const values = { method, months: getNearestPeriod(months, pricing), downPayment }
   const evaluation = evaluateValues(values, costs, pricing)
@@ -88,10 +91,9 @@ export const useCalculator = (car: Car, pricing: Pricing): Calculator => {
     downPaymentAmount: readDownPayment(downPayment, carTotal),
     setMethod: (value) => setValue('method', value),
     setMonths: (value) => setValue('months', value),
-    setDownPaymentText: (text, unit) =>
-      setValue('downPayment', { unit: unit ?? downPayment.unit, text, exactAmount: null }),
-    setDownPaymentAmount: (amount, unit) =>
-      setValue('downPayment', toDownPaymentInput(amount, unit ?? downPayment.unit, carTotal)),
+    setDownPaymentText: (text) => setValue('downPayment', { unit, text, exactAmount: null }),
+    setDownPaymentAmount: (amount) => setValue('downPayment', toDownPaymentInput(amount, unit, carTotal)),
+    switchUnit: (nextUnit) => setValue('downPayment', convertDownPayment(getValues('downPayment'), nextUnit, carTotal)),
     applyWithTerms: handleSubmit((quote) => openApply(car, quote)),
   }
 }

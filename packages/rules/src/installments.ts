@@ -7,7 +7,7 @@ export type InstallmentState = (typeof INSTALLMENT_STATES)[number]
 export const CONTRACT_STATUSES = ['active', 'completed', 'defaulted'] as const
 export type ContractStatus = (typeof CONTRACT_STATUSES)[number]
 
-export const DUE_NOTICE_DAYS = 3
+const DUE_NOTICE_DAYS = 3
 
 export interface InstallmentBalance {
   dueDate: IsoDate
