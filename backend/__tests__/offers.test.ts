@@ -31,6 +31,13 @@ test('the audience leaves out staff and accounts awaiting deletion', async () =>
   expect(await getBody(backend.staff.get('/staff/offers/audience'))).toEqual({ count: 1 })
 })
 
+test('a second sign-in, or a withdrawn deletion request, leaves the audience the same', async () => {
+  await getBody(customer.post('/me/deletion'))
+  customer = await backend.signIn(customer.user.authId)
+  await getBody(customer.delete('/me/deletion'))
+  expect(await getBody(backend.staff.get('/staff/offers/audience'))).toEqual({ count: 1 })
+})
+
 test('a repeated request or job reaches each customer once', async () => {
   await deliverOffer(backend.services.database, offer.id, new Date())
   expect(await listRecipientIds()).toEqual([customer.user.id])

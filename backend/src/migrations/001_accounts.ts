@@ -22,7 +22,8 @@ export const up = async (database: QueryExecutorProvider): Promise<void> => {
       deletion_requested_at timestamptz,
       purged_at timestamptz,
       -- True from a deletion request until no personal data remains.
-      purge_pending boolean not null default false
+      purge_pending boolean not null default false,
+      receives_offers boolean generated always as (role = 'customer' and deletion_requested_at is null) stored
     );
     create index users_purge_queue on users (deletion_requested_at, id) where purge_pending;
     create index users_sms_enabled on users (id) where sms_enabled;

@@ -53,6 +53,29 @@ export const up = async (database: QueryExecutorProvider): Promise<void> => {
       delivered boolean not null default false
     );
 
+    -- One row, so that reading the audience size does not scan the users.
+    create table offer_audience (count integer not null);
+    insert into offer_audience values (0);
+
+    create function count_inserted_users() returns trigger language plpgsql as $$
+    begin
+      update offer_audience set count = count + (select count(*) from inserted_users where receives_offers)
+      where exists (select from inserted_users);
+      return null;
+    end
+    $$;
+    create trigger users_join_audience after insert on users referencing new table as inserted_users
+      for each statement execute function count_inserted_users();
+
+    create function count_updated_user() returns trigger language plpgsql as $$
+    begin
+      update offer_audience set count = count + case when new.receives_offers then 1 else -1 end;
+      return null;
+    end
+    $$;
+    create trigger users_change_audience after update on users
+      for each row when (old.receives_offers <> new.receives_offers) execute function count_updated_user();
+
     create table reviews (
       id bigint generated always as identity primary key,
       user_id bigint not null unique references users,

@@ -1,12 +1,10 @@
-import { type Insertable, type SqlBool, sql } from 'kysely'
+import { type Insertable, sql } from 'kysely'
 
-import { type Database, rowCount } from '@/models/database'
+import type { Database } from '@/models/database'
 import type { OfferTable } from '@/models/tables'
 
-const isInAudience = sql<SqlBool>`role = 'customer' and deletion_requested_at is null`
-
 export const countOfferAudience = async (database: Database): Promise<number> => {
-  const { count } = await database.selectFrom('users').select(rowCount).where(isInAudience).executeTakeFirstOrThrow()
+  const { count } = await database.selectFrom('offerAudience').select('count').executeTakeFirstOrThrow()
   return count
 }
 
@@ -20,6 +18,6 @@ export const deliverOffer = async (database: Database, offerId: string, createdA
       update offers set delivered = true where id = ${offerId} and not delivered returning message, target_route
     )
     insert into notifications (user_id, type, message, target_route, created_at)
-    select users.id, 'offer', message, target_route, ${createdAt} from claimed, users where ${isInAudience}
+    select users.id, 'offer', message, target_route, ${createdAt} from claimed, users where receives_offers
   `.execute(database)
 }

@@ -171,6 +171,7 @@ export interface Tables {
   alertMatches: { alertId: string; carId: string }
   notifications: NotificationTable
   offers: OfferTable
+  offerAudience: { count: number }
   reviews: ReviewTable
   reviewTotals: { reviewCount: number; ratingSum: number }
 }
