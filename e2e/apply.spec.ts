@@ -28,7 +28,7 @@ for (const locale of LANGUAGES) {
       await expect(app.getByRole('heading', 'application.teamWillContact')).toBeVisible()
       await expect(app.getByText('APP-000001')).toBeVisible()
       await app.pressButton('application.openPurchases')
-      await expect(app.getByRole('button', /APP-000001/)).toContainText(app.translate('application.submitted'))
+      await expect(app.getByRole('button', /^APP-000001/)).toContainText(app.translate('application.submitted'))
       expect(await listApplications()).toMatchObject([
         { monthlyOMR: '148.625', phone: '92123456', nationalId: '••••••321' },
       ])

@@ -11,7 +11,7 @@ const PURCHASES = [
 
 const approveFirstApplication = async (desk) => {
   await desk.pressButton('application.applications')
-  await desk.pressButton(/APP-000001/)
+  await desk.pressButton(/^APP-000001/)
   await desk.pressButton('desk.contacted')
   await desk.pressButton('desk.under_review')
   await desk.confirmAction('desk.approved')
@@ -53,7 +53,7 @@ for (const locale of LANGUAGES) {
 
         await app.pressButton('application.openPurchases')
         await app.getOption('contract.contracts').click()
-        await app.pressButton(/APP-000001/)
+        await app.pressButton(/^APP-000001/)
         await expect(app.getByTestId('breakdown')).toHaveText(confirmedFigures)
         await expect(app.getByTestId('purchase-status')).toHaveText(app.translate('contract.completed'))
       })
@@ -100,7 +100,7 @@ test('the buyer reads the reason for a rejection', async ({ app, desk, backend }
 test('a queue that emptied while it was covered shows its empty state', async ({ desk, backend }) => {
   await backend.submitApplication(await backend.signIn())
   await desk.pressButton('Applications')
-  await desk.pressButton(/APP-000001/)
+  await desk.pressButton(/^APP-000001/)
   await desk.pressButton('desk.cancelled')
   await desk.fillField('Reason', 'No answer')
   await desk.pressButton('desk.cancelled')
@@ -141,7 +141,7 @@ test.describe('an overdue contract', () => {
     await getBody(backend.recordPayment(await backend.createContract(await backend.signIn(), '2020-01-31'), '100'))
     await desk.pressButton('Contracts')
     await desk.getOption('Overdue').click()
-    await desk.pressButton(/APP-000001/)
+    await desk.pressButton(/^APP-000001/)
   })
 
   test('previews how a payment will be applied', async ({ desk }) => {
