@@ -16,6 +16,15 @@ test('merging skips saved and unknown cars and lists the newest first', async ()
   expect(items).toEqual([firstCar, secondCar])
 })
 
+test('paging follows the order of saving and not the car ids', async () => {
+  await getBody(customer.post('/favorites', { carIds: [firstCar.id] }))
+  const { items, nextCursor } = await getBody(customer.get('/favorites', { limit: 1 }))
+  expect([...items, ...(await listItems(customer, '/favorites', { cursor: nextCursor }))]).toEqual([
+    firstCar,
+    secondCar,
+  ])
+})
+
 test('a removed favorite leaves the list', async () => {
   await getBody(customer.delete(`/favorites/${secondCar.id}`))
   expect(await listItems(customer, '/favorites')).toEqual([])

@@ -23,7 +23,7 @@ export const listCars: Controller<'listCars'> = async ({ database, loadReference
     sort: query.sort ?? 'newest',
     includeTotal: !query.cursor,
   })
-  return { ...mapPage(page, toCar), total: page.total }
+  return mapPage(page, toCar)
 }
 
 export const getCar: Controller<'getCar'> = async ({ database }, { id }) => {

@@ -7,11 +7,10 @@ import { mapPage } from '@/models/paging'
 export const listNotifications: Controller<'listNotifications'> = async ({ database, session, language }, query) => {
   const { userId } = session
   const page = await fetchInboxPage(database, userId, query)
-  const notifications = mapPage(page, ({ id, type, message, targetRoute, read, createdAt }) => {
+  return mapPage(page, ({ id, type, message, targetRoute, read, createdAt }) => {
     const { title, body } = renderNotification(message, language)
     return { id, userId, type, title, body, targetRoute, read, createdAt }
   })
-  return { ...notifications, unread: page.unread }
 }
 
 export const markNotificationsRead: Controller<'markNotificationsRead'> = async ({ database, session }, { ids }) => {

@@ -3,7 +3,7 @@ import { sql } from 'kysely'
 
 import type { CarRow } from '@/models/carModel'
 import type { Database } from '@/models/database'
-import { getPageSize, parseCursor, toPage } from '@/models/paging'
+import { fetchPageById } from '@/models/paging'
 
 // An unpublished car stays saved, and shows again when it is republished.
 const selectVisibleFavorites = (database: Database, userId: string) =>
@@ -12,17 +12,15 @@ const selectVisibleFavorites = (database: Database, userId: string) =>
     .innerJoin('cars', 'cars.id', 'favorites.carId')
     .where('userId', '=', userId)
     .where('status', '<>', 'draft')
-    .orderBy('favorites.id', 'desc')
 
 export const listFavoriteCarIds = async (database: Database, userId: string): Promise<string[]> => {
-  const rows = await selectVisibleFavorites(database, userId).select('carId').execute()
+  const rows = await selectVisibleFavorites(database, userId).select('carId').orderBy('favorites.id', 'desc').execute()
   return rows.map(({ carId }) => carId)
 }
 
-export const fetchFavoritePage = async (database: Database, userId: string, page: PageQuery): Promise<Page<CarRow>> => {
+export const fetchFavoritePage = (database: Database, userId: string, page: PageQuery): Promise<Page<CarRow>> => {
   const query = selectVisibleFavorites(database, userId).selectAll('cars').select('favorites.id as favoriteId')
-  const remainder = page.cursor ? query.where('favorites.id', '<', parseCursor(page.cursor).id) : query
-  return toPage(await remainder.limit(getPageSize(page) + 1).execute(), page, (row) => row.favoriteId)
+  return fetchPageById(query, 'favorites.id', page, 'desc', (row) => row.favoriteId)
 }
 
 /** Skips ids that name no car or are already saved. The last id becomes the newest favorite. */

@@ -15,17 +15,18 @@ export const toPage = <Row>(rows: Row[], page: PageQuery, getCursor: (row: Row) 
   return { items, nextCursor: lastItem && rows.length > items.length ? getCursor(lastItem) : null }
 }
 
-export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
-  items: page.items.map(toItem),
-  nextCursor: page.nextCursor,
-})
+export const mapPage = <Source extends Page<unknown>, Item>(
+  page: Source,
+  toItem: (row: Source['items'][number]) => Item,
+): Omit<Source, 'items'> & { items: Item[] } => ({ ...page, items: page.items.map(toItem) })
 
-/** Keyset pagination on `idColumn`, which `query` must select as `id`. */
+/** Keyset pagination on `idColumn`. `getCursor` reads that column from a row. */
 export const fetchPageById = async <Schema, Table extends keyof Schema, Row extends { id: string }>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   idColumn: string,
   page: PageQuery,
   direction: 'asc' | 'desc' = 'desc',
+  getCursor = (row: Row): string => row.id,
 ): Promise<Page<Row>> => {
   const id = sql.ref(idColumn)
   const remainder = page.cursor ? query.where(id, direction === 'asc' ? '>' : '<', parseCursor(page.cursor).id) : query
@@ -33,5 +34,5 @@ export const fetchPageById = async <Schema, Table extends keyof Schema, Row exte
     .orderBy(id, direction)
     .limit(getPageSize(page) + 1)
     .execute()
-  return toPage(rows, page, (row) => row.id)
+  return toPage(rows, page, getCursor)
 }
